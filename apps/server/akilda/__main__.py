@@ -1,15 +1,57 @@
-import sys
+import json
 
 import typer
 
+from akilda import server_state
+from akilda.app import create_api
 from akilda.content import commands as content_commands
-from akilda.content.files.errors import InvalidContentError
+from akilda.database import open_database
+from akilda.migration import upgrade_database
+from akilda.process import configure_logging, run_cli, run_uvicorn
+from akilda.settings import ProductionSettings, Settings
+from akilda.worker import create_celery, run_worker
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-app.add_typer(content_commands.app, name="content")
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(content_commands.cli, name="content")
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Serve the API."""
+    # Invalid settings stop the command here, before uvicorn starts its worker processes.
+    configure_logging(ProductionSettings())
+    run_uvicorn("akilda.production:create_production_app", host, port, workers)
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run background and periodic jobs."""
+    settings = Settings()
+    with open_database(settings) as database:
+        run_worker(create_celery(settings, database), settings)
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Apply the pending schema migrations."""
+    settings = Settings()
+    configure_logging(settings)
+    with open_database(settings) as database:
+        upgrade_database(database)
+
+
+@cli.command("renew-epoch")
+def renew_epoch() -> None:
+    """Make every phone download and upload everything again. Run after restoring a backup."""
+    with open_database(Settings()) as database:
+        typer.echo(f"Epoch: {server_state.renew_epoch(database)}")
+
+
+@cli.command("openapi")
+def print_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(create_api().openapi(), indent=2))
+
 
 if __name__ == "__main__":
-    try:
-        app()
-    except InvalidContentError as error:
-        sys.exit(str(error))
+    run_cli(cli)

@@ -7,16 +7,19 @@ from akilda.content.files.card_ids import assign_card_ids
 from akilda.content.files.decks import find_deck_paths
 from akilda.content.files.directory import load_directory
 from akilda.content.files.errors import ErrorCollector, InvalidContentError, Location
+from akilda.content.importer import import_content
 from akilda.content.schemas import CardContent
+from akilda.database import open_database
 from akilda.paths import CONTENT_DIRECTORY
+from akilda.settings import Settings
 
-app = typer.Typer(help="Check and import the content files.", no_args_is_help=True)
+cli = typer.Typer(help="Check and import the content files.", no_args_is_help=True)
 
 Files = Annotated[list[Path] | None, typer.Argument(exists=True, dir_okay=False, resolve_path=True)]
 ContentDirectory = Annotated[Path, typer.Option(exists=True, file_okay=False, resolve_path=True)]
 
 
-@app.command("assign-ids")
+@cli.command("assign-ids")
 def assign_ids(
     files: Files = None, content_directory: ContentDirectory = CONTENT_DIRECTORY
 ) -> None:
@@ -31,7 +34,7 @@ def assign_ids(
         raise InvalidContentError(collector.errors)
 
 
-@app.command("validate")
+@cli.command("validate")
 def validate_files(
     files: Files = None, content_directory: ContentDirectory = CONTENT_DIRECTORY
 ) -> None:
@@ -48,3 +51,11 @@ def validate_files(
     cards = loader.get_records(CardContent)
     card_count = sum(location.path in selected_paths for location, _ in cards)
     typer.echo(f"Content is valid. Cards: {card_count}")
+
+
+@cli.command("import")
+def import_files(content_directory: ContentDirectory = CONTENT_DIRECTORY) -> None:
+    """Validate all content, then store what changed."""
+    settings = Settings()
+    with open_database(settings) as database:
+        typer.echo(import_content(database, content_directory, settings.media_directory))

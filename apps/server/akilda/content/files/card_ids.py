@@ -3,6 +3,7 @@
 import secrets
 import string
 from pathlib import Path
+from typing import cast
 
 import yaml
 
@@ -23,7 +24,7 @@ def assign_card_ids(path: Path) -> int:
     """Return the number of ids written. Raise `ValueError` if `path` is not a deck file."""
     cards = DeckFile.model_validate(read_yaml(path)).cards
     text = path.read_text(encoding="utf-8-sig")
-    root = yaml.compose(text, TextLoader)
+    root = cast(yaml.MappingNode, yaml.compose(text, TextLoader))
     card_nodes = next(value.value for key, value in root.value if key.value == "cards")
     new_nodes = [
         node for card, node in zip(cards, card_nodes, strict=True) if card and "id" not in card

@@ -7,7 +7,7 @@ from akilda.content.files.decks import find_deck_paths, load_deck
 from akilda.content.files.errors import Location
 from akilda.content.files.lists import load_lists
 from akilda.content.files.loader import RecordLoader
-from akilda.content.schemas import CardContent, Content, DeckContent, Subject
+from akilda.content.schemas import CardContent, Clip, Content, DeckContent, Song, Subject
 
 
 def load_directory(directory: Path) -> RecordLoader:
@@ -31,9 +31,12 @@ def check_unique_ids(loader: RecordLoader) -> None:
 
 def check_references(loader: RecordLoader) -> None:
     subject_ids = {subject.id for _, subject in loader.get_records(Subject)}
-    for location, deck in loader.get_records(DeckContent):
-        if deck.subject_id not in subject_ids:
-            loader.add_error(location, "subjectId", f"unknown id {deck.subject_id!r}")
+    deck_ids = {path.stem for path in find_deck_paths(loader.directory)}
+    for location, content in loader.get_records(Content):
+        if isinstance(content, DeckContent | Song) and content.subject_id not in subject_ids:
+            loader.add_error(location, "subjectId", f"unknown subject {content.subject_id!r}")
+        if isinstance(content, Clip) and content.deck_id and content.deck_id not in deck_ids:
+            loader.add_error(location, "deckId", f"unknown deck {content.deck_id!r}")
 
 
 def check_unique_fronts(loader: RecordLoader) -> None:

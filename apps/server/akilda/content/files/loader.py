@@ -25,6 +25,7 @@ class RecordLoader(ErrorCollector):
         super().__init__()
         self.directory = directory
         self.records: list[FileRecord] = []
+        self.media_files: dict[str, Path] = {}
         self.vocabulary = load_vocabulary(directory)
 
     def add_record(self, schema: type[Content], data: dict[str, Any], location: Location) -> None:

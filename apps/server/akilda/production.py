@@ -1,0 +1,15 @@
+"""The production entry point of the API."""
+
+from fastapi import FastAPI
+
+from akilda.accounts.google import GoogleAuthTokenVerifier
+from akilda.app import Services, create_app
+from akilda.process import configure_logging
+from akilda.settings import ProductionSettings
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    configure_logging(settings)
+    verifier = GoogleAuthTokenVerifier(settings.google_client_ids)
+    return create_app(settings, Services(google_token_verifier=verifier))

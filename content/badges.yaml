@@ -1,0 +1,24 @@
+# threshold is consecutive days for streak, distinct cards studied for cards,
+# and the minutes of one session for duration.
+- { id: streak-1, kind: streak, threshold: 1, title: İlk Adım, icon: seedling }
+- { id: streak-3, kind: streak, threshold: 3, title: Kıvılcım, icon: sparkles }
+- { id: streak-7, kind: streak, threshold: 7, title: Ateş Gibi, icon: fire }
+- { id: streak-14, kind: streak, threshold: 14, title: Hız Kesmeyen, icon: high-voltage }
+- { id: streak-30, kind: streak, threshold: 30, title: Ayın Yıldızı, icon: glowing-star }
+- { id: streak-60, kind: streak, threshold: 60, title: Kuyruklu Yıldız, icon: comet }
+- { id: streak-100, kind: streak, threshold: 100, title: Dalya, icon: hundred-points }
+- { id: streak-180, kind: streak, threshold: 180, title: Azmin Tacı, icon: crown }
+- { id: cards-10, kind: cards, threshold: 10, title: Isınma Turu, icon: pencil }
+- { id: cards-50, kind: cards, threshold: 50, title: Meraklı, icon: light-bulb }
+- { id: cards-100, kind: cards, threshold: 100, title: Kitap Kurdu, icon: books }
+- { id: cards-250, kind: cards, threshold: 250, title: Keskin Zihin, icon: brain }
+- { id: cards-500, kind: cards, threshold: 500, title: Bilge Baykuş, icon: owl }
+- { id: cards-1000, kind: cards, threshold: 1000, title: Fil Hafızası, icon: elephant }
+- { id: cards-2000, kind: cards, threshold: 2000, title: Bilgi Hazinesi, icon: gem-stone }
+- { id: cards-3500, kind: cards, threshold: 3500, title: Ayaklı Kütüphane, icon: trophy }
+- { id: duration-10, kind: duration, threshold: 10, title: Çay Molası, icon: teacup-without-handle }
+- { id: duration-15, kind: duration, threshold: 15, title: Çeyrek Saat, icon: stopwatch }
+- { id: duration-25, kind: duration, threshold: 25, title: Tam Odak, icon: bullseye }
+- { id: duration-45, kind: duration, threshold: 45, title: Derin Çalışma, icon: hourglass-done }
+- { id: duration-60, kind: duration, threshold: 60, title: Saat Gibi, icon: mantelpiece-clock }
+- { id: duration-90, kind: duration, threshold: 90, title: Maratoncu, icon: sports-medal }
