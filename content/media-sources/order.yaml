@@ -1,0 +1,44 @@
+# Display order. Each id names a file in the directory of its kind.
+focus-tracks:
+  - morning-piano
+  - tea-break
+  - forest-path
+  - night-sky
+songs:
+  - ottoman-sultans
+  - road-to-the-assembly
+  - war-fronts
+  - six-principles
+  - imperial-council
+  - neighbors
+  - rivers
+  - mines
+  - constitutions
+  - high-courts
+  - sound-changes
+  - divisibility-rules
+clips:
+  - congress-route
+  - parliament-majorities
+  - foehn-wind
+  - sound-changes
+  - ottoman-foundation
+  - pythagorean-theorem
+  - major-rivers
+  - hierarchy-of-norms
+  - western-front
+  - divisibility-rules
+  - volcanic-mountains
+  - imperial-council
+  - spelling-de-ki
+  - border-gates
+  - constitutional-court
+  - reform-years
+  - set-union
+  - delta-plains
+  - high-courts
+  - seljuk-battles
+  - sentence-elements
+  - fault-zones
+  - ottoman-constitutionalism
+  - united-nations

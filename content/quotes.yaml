@@ -1,0 +1,367 @@
+# One model-written quote for each day of a leap year.
+- { date: "01-01", text: "Takvim yenilendi; bildiklerin seninle geldi. Kaldığın yerden devam." }
+- { date: "01-02", text: "Planın kusursuz olmasa da olur; bugün uygulanabilsin yeter." }
+- { date: "01-03", text: "İlk kartı çevir, heves çoğu zaman ikincide gelir." }
+- { date: "01-04", text: "Cevaba bakmadan önce beş saniye daha düşün; öğrenme orada olur." }
+- { date: "01-05", text: "Dışarıda kış, masanda çay, önünde tek bir konu. Güzel başlangıç." }
+- { date: "01-06", text: "Unuttuğun kart sana küsmez; yarın yine gelir." }
+- { date: "01-07", text: "Hedefini öyle küçült ki ertelemeye değmesin." }
+- { date: "01-08", text: "Bugünkü yanlışın, sınav sabahı tanıdık bir yüz olacak." }
+- { date: "01-09", text: "Uykunu çalışmadan çalınmış sayma; bilgiler gece yerleşir." }
+- { date: "01-10", text: "Başkasının neti senin yol haritan değil." }
+- { date: "01-11", text: "Bir konuyu üç cümlede anlatabiliyorsan sıradakine hazırsın." }
+- { date: "01-12", text: "Telefonun bildirimleri yirmi beş dakika sensiz idare eder." }
+- { date: "01-13", text: "Zor gelen sayfa, sana en çok şey katacak sayfa olabilir." }
+- { date: "01-14", text: "Tarihleri tek tek taşıma; onları bir hikâyeye bindir." }
+- { date: "01-15", text: "Ayın yarısı geçti diye üzülme; öbür yarısı tertemiz duruyor." }
+- { date: "01-16", text: "Soru kökünü iki kez okumak, soruyu iki kez çözmekten kısadır." }
+- { date: "01-17", text: "Bugün az çalışabildiysen de bağını koparmadın. Bu kıymetli." }
+- { date: "01-18", text: "Haritaya her bakışında bir dağ daha yerini bulur." }
+- { date: "01-19", text: "Mola, çalışmanın noktalama işaretidir; koymazsan anlam karışır." }
+- { date: "01-20", text: "Bilmediğini fark ettiğin an, çalışman yönünü bulur." }
+- { date: "01-21", text: "Kalemi eline al; matematik seyirciyi pek sevmez." }
+- { date: "01-22", text: "Kendinle, sevdiğin bir arkadaşınla konuşur gibi konuş." }
+- { date: "01-23", text: "Yarının ilk işini bu akşamdan seç; sabahın hafiflesin." }
+- { date: "01-24", text: "Altını çizdiğin cümleyi bir de kitabı kapatıp söyle." }
+- { date: "01-25", text: "Günler kısa olabilir; on kart yine de içine sığar." }
+- { date: "01-26", text: "Deneme sonucu bir hüküm değil, bir yapılacaklar listesidir." }
+- { date: "01-27", text: "Karıştırdığın iki kavramı yan yana yaz; fark kendini gösterir." }
+- { date: "01-28", text: "Her gün bir paragraf, gözlerine yeni bir alışkanlık kazandırır." }
+- { date: "01-29", text: "Geç başladığını düşünüyorsan bugünü biraz daha sahiplen." }
+- { date: "01-30", text: "Masanı toplamak ısınmaydı; şimdi kitabı açma zamanı." }
+- { date: "01-31", text: "Bir ay önce yabancı olan kaç terim artık tanıdık, say bakalım." }
+- { date: "02-01", text: "Kısa bir ay, yarım kalmış bir konuyu bitirmek için biçilmiş kaftan." }
+- { date: "02-02", text: "Canın istemiyorsa beş dakikalığına otur; kararı sonra verirsin." }
+- { date: "02-03", text: "Hafızan, sık uğradığın bilgiyi kapıya yakın tutar." }
+- { date: "02-04", text: "Boş bıraktığın soru da sana bir şey anlatıyor; dön ve dinle." }
+- { date: "02-05", text: "Bir bardak su, açık bir pencere, sonra bir soru daha." }
+- { date: "02-06", text: "Formülün nereden geldiğini bilirsen unuttuğunda yolunu bulursun." }
+- { date: "02-07", text: "Kimsenin görmediği çalışmalar da cevap kâğıdına yansır." }
+- { date: "02-08", text: "Bugün bütün müfredatla değil, yalnızca bir başlıkla randevun var." }
+- { date: "02-09", text: "Yavaş anladığın konu, bazen en sağlam bildiğin konu olur." }
+- { date: "02-10", text: "Anayasa maddesini günlük bir örneğe çevir; aklında yer açılır." }
+- { date: "02-11", text: "Yorgunken verdiğin kararı bir de sabah gözden geçir." }
+- { date: "02-12", text: "Aynı soruyu ikinci kez çözmek geri gitmek değildir." }
+- { date: "02-13", text: "Çok kaynak biriktirme; bir tanesiyle iyi arkadaş ol." }
+- { date: "02-14", text: "Sevdiklerine ayırdığın saat de bu hazırlığa güç verir." }
+- { date: "02-15", text: "Hatırlamak için zorlandığın her saniye, izi biraz derinleştirir." }
+- { date: "02-16", text: "Programın aksadıysa kendini değil, programı düzelt." }
+- { date: "02-17", text: "Şıklara geçmeden önce kendi cevabını fısılda." }
+- { date: "02-18", text: "Durakta beklerken çevirdiğin üç kart da hesaba dâhil." }
+- { date: "02-19", text: "Anlamadığını sormak, bir haftalık düğümü bir dakikada çözebilir." }
+- { date: "02-20", text: "Havalar ısınmaya niyetlendi; sen de o ertelediğin konuya ısın." }
+- { date: "02-21", text: "Netlerin yerinde sayarken de öğreniyor olabilirsin. Biraz süre tanı." }
+- { date: "02-22", text: "Bir savaşın nedenini bilen, sonucunu daha kolay hatırlar." }
+- { date: "02-23", text: "Bugünün işi belli olunca kaygının sesi kısılır." }
+- { date: "02-24", text: "Notların güzel görünmese de olur; sana hatırlatsın yeter." }
+- { date: "02-25", text: "Doğru yaptığın sorunun neden doğru olduğunu da bil." }
+- { date: "02-26", text: "Omuzlarını indir, çeneni gevşet. Soru şimdi daha okunaklı." }
+- { date: "02-27", text: "Dün olmadıysa bugüne borç yazma; bugünkü kadarını yap." }
+- { date: "02-28", text: "Şubat biterken defterinde bıraktığın izlere bir teşekkür et." }
+- { date: "02-29", text: "Takvim sana fazladan bir gün verdi; en sevdiğin konuya harca." }
+- { date: "03-01", text: "Bahar yavaş yavaş gelir; bir konuya hâkimiyet de öyle." }
+- { date: "03-02", text: "En dinç saatini en çekindiğin derse ayır." }
+- { date: "03-03", text: "Yanlış defterin, yalnızca senin için yazılmış tek kaynaktır." }
+- { date: "03-04", text: "Okudum demekle yetinme; kendine bir soru sor." }
+- { date: "03-05", text: "Problemi çözemiyorsan önce resmini çiz." }
+- { date: "03-06", text: "Kısa bir yürüyüş, tıkanan sorunun kapısını aralayabilir." }
+- { date: "03-07", text: "Her şeyi bilmen gerekmiyor; bugün bir şeyi netleştir." }
+- { date: "03-08", text: "Hayaline ayırdığın zaman için kimseden özür dilemen gerekmez." }
+- { date: "03-09", text: "Kendi uydurduğun komik kodlama, en ciddi nottan uzun yaşar." }
+- { date: "03-10", text: "İki konu arasında bağ kurduğunda ikisini birden tekrar etmiş olursun." }
+- { date: "03-11", text: "Sayfa sayısını değil, aklında kalanı ölç." }
+- { date: "03-12", text: "Bir şiiri dize dize öğrendin; bu konuyu da parça parça öğrenirsin." }
+- { date: "03-13", text: "Motivasyon misafirdir; evi alışkanlık çevirir." }
+- { date: "03-14", text: "Çemberin sonu yok ama bugünkü tekrarın var. Haydi bitir." }
+- { date: "03-15", text: "Heyecanlanman, bu işi önemsediğini gösterir; yetersiz olduğunu değil." }
+- { date: "03-16", text: "Elediğin her şık, bilginin işe yaradığının kanıtıdır." }
+- { date: "03-17", text: "Bugün öğrendiğini akşam sofrada birine anlat." }
+- { date: "03-18", text: "Tarih çalışırken dur ve düşün: o satırların her biri yaşandı." }
+- { date: "03-19", text: "Biriken kartlara dağ gibi bakma; en üsttekini al." }
+- { date: "03-20", text: "Aynı saatte masaya oturmak, her gün yeniden karar vermekten kolaydır." }
+- { date: "03-21", text: "Geceyle gündüz dengelendi; çalışmayla dinlenmeyi de sen dengele." }
+- { date: "03-22", text: "Bir akarsuyu kaynağından denize kadar izle; yol boyu çok şey öğrenirsin." }
+- { date: "03-23", text: "İşlem hatası dediğin şeyin de bir düzeni var; yakala onu." }
+- { date: "03-24", text: "Kötü geçen bir saat, günün geri kalanı adına konuşamaz." }
+- { date: "03-25", text: "Uzun paragraf gözünü korkutmasın; ipucu da içinde bol olur." }
+- { date: "03-26", text: "Kolay konuları selamsız bırakma; onların neti de aynı değerde." }
+- { date: "03-27", text: "Sınav gününün provasını bugün bir denemeyle yap." }
+- { date: "03-28", text: "Aklına takılan işi kenara yaz, sonra kaldığın satıra dön." }
+- { date: "03-29", text: "İlerlemeni görmek istiyorsan ilk çözdüğün teste bir bak." }
+- { date: "03-30", text: "Bir örnek bulabildiğin tanım, artık senindir." }
+- { date: "03-31", text: "Yılın ilk çeyreği bitti; işe yarayanı sürdür, yaramayanı bırak." }
+- { date: "04-01", text: "Şaka değil: dün zorlandığın kartı bugün bilebilirsin." }
+- { date: "04-02", text: "Çeldiriciye neden kandığını bulursan bir dahakine gülüp geçersin." }
+- { date: "04-03", text: "Küçük bir hedefi bitirmenin tadı, büyüğüne iştah açar." }
+- { date: "04-04", text: "Yağmur camda, sen konuda. İkiniz de usul usul ilerliyorsunuz." }
+- { date: "04-05", text: "Hukuk terimleri ilk gün yabancıdır, onuncu gün komşu." }
+- { date: "04-06", text: "Videoyu durdur ve soruyu önce sen dene." }
+- { date: "04-07", text: "Bedenine iyi bak; sınava birlikte gireceksiniz." }
+- { date: "04-08", text: "Bir günün verimi düşük diye bütün emeğini küçümseme." }
+- { date: "04-09", text: "Bildiğini sandığın konuyu boş bir kâğıtla sına." }
+- { date: "04-10", text: "Bugün kendine tek bir söz ver ve onu tut." }
+- { date: "04-11", text: "Cümlede kaybolduysan yüklemi bul; yol oradan başlar." }
+- { date: "04-12", text: "Çalışma arkadaşının başarısı, bu işin yapılabildiğini gösterir." }
+- { date: "04-13", text: "Hız, doğru çözdüğün soruların ardından kendiliğinden yaklaşır." }
+- { date: "04-14", text: "Kitabın kalınlığına değil, ayracın ilerleyişine bak." }
+- { date: "04-15", text: "Ağaçlar çiçek açtı; molanı bugün dışarıda ver." }
+- { date: "04-16", text: "Bir “neden” sorusu, on satır ezberi yerinden oynatır." }
+- { date: "04-17", text: "Takıldığın soruya işaret koy; dönüşte başka görünebilir." }
+- { date: "04-18", text: "Emeğin her gün sonuç göstermez ama her gün birikir." }
+- { date: "04-19", text: "Konuları karıştırarak çöz; sınav, sorunun başlığını söylemeyecek." }
+- { date: "04-20", text: "Telefonu öbür odaya koymak da bir çalışma tekniğidir." }
+- { date: "04-21", text: "Bugün dinlenmen gerekiyorsa bunu gönül rahatlığıyla yap." }
+- { date: "04-22", text: "Çocukken sorduğun kadar çok soru sor; merak hâlâ işe yarıyor." }
+- { date: "04-23", text: "Bugün Meclisin doğum günü; 1920’yi bir de bayram sevinciyle hatırla." }
+- { date: "04-24", text: "Grafiği okumadan önce başlığına ve birimine bak." }
+- { date: "04-25", text: "Hazır hissetmek çoğu zaman başladıktan sonra olur." }
+- { date: "04-26", text: "Eksiklerini yaz; kâğıtta, kafanda olduğundan daha az yer tutarlar." }
+- { date: "04-27", text: "Bir kartı beşinci kez unutmak, ona yeni bir ipucu bulma davetidir." }
+- { date: "04-28", text: "Kendi hızında giden de aynı sınav salonuna varır." }
+- { date: "04-29", text: "Uyumadan önce bugünden üç bilgi hatırla, sonra ışığı kapat." }
+- { date: "04-30", text: "Nisanı kapatırken en çok geliştiğin dersi kutla." }
+- { date: "05-01", text: "Masadaki emeğin de emektir; bugün kendine hakkını teslim et." }
+- { date: "05-02", text: "Süre tutarak çöz; saatle tanışmayı sınav gününe bırakma." }
+- { date: "05-03", text: "Bir haritayı ezberden çizmeyi dene; eğri olsun, senin olsun." }
+- { date: "05-04", text: "“Yapamıyorum” cümlesinin başına bir “şimdilik” ekle." }
+- { date: "05-05", text: "Dileğini tuttuysan yanına bir de çalışma saati yaz." }
+- { date: "05-06", text: "Aynı yanlışı fark ettiğin gün, onunla vedalaşmaya başlarsın." }
+- { date: "05-07", text: "Az ama dikkatli çözülen soru, aklında daha uzun oturur." }
+- { date: "05-08", text: "Güzel havaya küsme; kartlarını al, parka çık." }
+- { date: "05-09", text: "Ana düşünceyi ararken yazarın derdini sor: bunu niçin anlattı?" }
+- { date: "05-10", text: "Sana inanan birini bugün ara; sesi iyi gelecek." }
+- { date: "05-11", text: "Bir konuyu bitirmek, üç konuya başlamaktan daha çok ferahlatır." }
+- { date: "05-12", text: "Tahminle bildiğin soruyu da incele; şansı bilgiye çevir." }
+- { date: "05-13", text: "Kelime dağarcığın büyüdükçe paragraflar kısalmış gibi gelir." }
+- { date: "05-14", text: "Toprak sabırla işlenir; zayıf dersin de aynı ilgiyi bekliyor." }
+- { date: "05-15", text: "Evdekilere çalışma saatini söyle; destek olmaları kolaylaşsın." }
+- { date: "05-16", text: "Dikkatin dağıldıysa kızma; nazikçe geri çağır." }
+- { date: "05-17", text: "Özetini öyle kısa tut ki yeniden okumaya üşenme." }
+- { date: "05-18", text: "Yola çıkmak için bütün cevapları bilmen gerekmiyor." }
+- { date: "05-19", text: "Bir vapurla başlayan hikâyeyi çalışıyorsun; ilk adımları hafife alma." }
+- { date: "05-20", text: "Çözümü anladıysan kapat ve bir de kendin yürü o yolu." }
+- { date: "05-21", text: "Bugünkü on dakikalık tekrar, haftaya bir saat kazandırabilir." }
+- { date: "05-22", text: "Değerin, optik formdaki kutucuklara sığmaz." }
+- { date: "05-23", text: "Sevmediğin dersin içinde sevebileceğin bir konu ara." }
+- { date: "05-24", text: "Sorudaki “değildir” sözcüğüne selam vermeden geçme." }
+- { date: "05-25", text: "Haftalık planında boşluk bırak; hayat da uğrayacak." }
+- { date: "05-26", text: "Bir tabloyu ezberlemeden önce satırların neden ayrıldığını gör." }
+- { date: "05-27", text: "Düşen net bazen yalnızca daha zor bir denemenin haberidir." }
+- { date: "05-28", text: "Masaya dönmek için pazartesiyi beklemene gerek yok." }
+- { date: "05-29", text: "Aşılmaz görünen konunun da bir giriş kapısı vardır." }
+- { date: "05-30", text: "Bildiklerini yüksek sesle söyle; kulağın da çalışsın." }
+- { date: "05-31", text: "Bahar biterken dön bak: kaç “zor” konu sıradanlaştı?" }
+- { date: "06-01", text: "Günler uzadı; birazını tekrara, birazını gün batımına ayır." }
+- { date: "06-02", text: "Serin sabah saatleri, zor sorulara iyi gelir." }
+- { date: "06-03", text: "Bir denemenin asıl dersi, süre bittikten sonra başlar." }
+- { date: "06-04", text: "Bugün yalnızca karıştırdıklarını çalış; sis oradan dağılır." }
+- { date: "06-05", text: "Bir ovayı, orada yetişen ürünün tadıyla hatırla." }
+- { date: "06-06", text: "Plan yapmak çalışmaktan uzun sürdüyse artık ilk soruya geç." }
+- { date: "06-07", text: "Hata yapabileceğin en güvenli yer bu masa. Rahat ol." }
+- { date: "06-08", text: "Verilenleri alt alta yaz; problem yarı yarıya sadeleşir." }
+- { date: "06-09", text: "İsteksiz başlayan günlerden de iyi çalışmalar çıkar." }
+- { date: "06-10", text: "Yardım istemek, hedefini ciddiye almanın bir yoludur." }
+- { date: "06-11", text: "Her padişaha tek bir anahtar olay ver; sıra kendiliğinden dizilir." }
+- { date: "06-12", text: "Ekrandan başını kaldır, uzağa bak; gözlerin de mola ister." }
+- { date: "06-13", text: "Birkaç ay sonraki hâlin, bugünkü tekrarını hatırlayıp sevinecek." }
+- { date: "06-14", text: "Yeni konu heyecan verir, eski konu net getirir. İkisine de uğra." }
+- { date: "06-15", text: "Başkalarının çalışma saatini değil, kendi dikkatini izle." }
+- { date: "06-16", text: "Sözel mantıkta tabloyu kur; kalabalık sıraya girer." }
+- { date: "06-17", text: "Yarım saatin varsa yarım saatlik bir iş seç ve bitir." }
+- { date: "06-18", text: "Merak ettiğin bilgi, kapıyı çalmadan içeri girer." }
+- { date: "06-19", text: "Bugün zorlandıysan sınırının tam kenarında çalıştın demektir." }
+- { date: "06-20", text: "Seni bekleyen masayı düşün; bu masa ona açılıyor." }
+- { date: "06-21", text: "Yılın en uzun gününde bile mola vermeye vakit ayır." }
+- { date: "06-22", text: "Kararlılık bazen yalnızca kitabı yeniden açmaktır." }
+- { date: "06-23", text: "Bir kuralı istisnasıyla birlikte öğren; ikisi beraber gezer." }
+- { date: "06-24", text: "Seri bozulabilir; öğrendiklerin onunla birlikte silinmez." }
+- { date: "06-25", text: "Önce bildiğin soruları topla; cesaret de netle birlikte artar." }
+- { date: "06-26", text: "Bir sayfayı anlamadan geçtiysen geri dönmek zaman kaybı değildir." }
+- { date: "06-27", text: "Akşam kendine “Ne kadar oturdum?” değil, “Ne öğrendim?” diye sor." }
+- { date: "06-28", text: "Takdir beklediğin cümleyi bugün kendine sen söyle." }
+- { date: "06-29", text: "Kitaba bakmadan çizdiğin şema, hafızanın fotoğrafıdır." }
+- { date: "06-30", text: "Yılın yarısında kısa bir hesap yap; kazandıklarını da yazmayı unutma." }
+- { date: "07-01", text: "Kıyıları çalışırken denizi özlemen serbest." }
+- { date: "07-02", text: "Sıcakta hedefi küçült, suyu çoğalt, düzeni koru." }
+- { date: "07-03", text: "Herkes tatilde gibi görünebilir; sen de bir yere doğru yoldasın." }
+- { date: "07-04", text: "Bir soruyu iki yoldan çözersen sınavda yedek anahtarın olur." }
+- { date: "07-05", text: "Dünün kartları seni tanıyor; bir selam verip geç." }
+- { date: "07-06", text: "Zihnin dolduysa ders değiştir; bazen bu da dinlendirir." }
+- { date: "07-07", text: "Kodlamayı da prova et; doğru cevap doğru satırı ister." }
+- { date: "07-08", text: "Bir dilim karpuz, on soru. Bugünün anlaşması bu olsun." }
+- { date: "07-09", text: "Kaygın geleceği anlatır; kalemin seni bugüne getirir." }
+- { date: "07-10", text: "Antlaşmayı öğrenirken masada kimlerin oturduğunu hayal et." }
+- { date: "07-11", text: "Hep iyi olduğun dersi çalışıyorsan ötekine de bir sandalye çek." }
+- { date: "07-12", text: "Kimse her gün aynı güçte değildir; bugünkü gücünle başla." }
+- { date: "07-13", text: "Birim dönüşümünü baştan yap; sonunda sürpriz çıkmasın." }
+- { date: "07-14", text: "Sessiz bir köşe bulamadıysan kısa kartlarla ilerle." }
+- { date: "07-15", text: "Hizmet etmek istediğin insanları düşün; çalışman anlam kazanır." }
+- { date: "07-16", text: "Yanlışının yanına doğrusuyla birlikte nedenini de yaz." }
+- { date: "07-17", text: "Gölgede yapılan tekrar da güneşte yapılan kadar geçerli." }
+- { date: "07-18", text: "Bir testi yarıda bıraktıysan kalan yarısı hâlâ orada, seni bekliyor." }
+- { date: "07-19", text: "Okuduğun haberi haritada bul; iki ders birden çalışmış ol." }
+- { date: "07-20", text: "Kendine koyduğun kural seni eziyorsa biraz gevşet." }
+- { date: "07-21", text: "Bir şıkkı sevmen yetmez; metinde dayanağını göster." }
+- { date: "07-22", text: "Bugün öğrendiğin küçük ayrıntı, iki şık arasında elinden tutabilir." }
+- { date: "07-23", text: "Sabah ilk iş bir kart çevir; gün senden yana başlasın." }
+- { date: "07-24", text: "Uzun müzakerelerin de bir imza günü vardır. Çalışmayı sürdür." }
+- { date: "07-25", text: "Sıkılman normal; yöntemi değiştir, hedef yerinde kalsın." }
+- { date: "07-26", text: "İyi bir öğle molası, öğleden sonrayı geri kazandırır." }
+- { date: "07-27", text: "Konuyu bir çocuğa anlatır gibi anlat; boşluklar hemen belirir." }
+- { date: "07-28", text: "Sonucu tahmin ederek başla; işlem şaşarsa fark edersin." }
+- { date: "07-29", text: "Yorulduğun yer, bıraktığın yer olmak zorunda değil." }
+- { date: "07-30", text: "Seninle aynı soruda takılan birine yardım et; ikiniz de kazanırsınız." }
+- { date: "07-31", text: "Temmuz sıcağında açtığın her sayfa için kendine bir aferin borçlusun." }
+- { date: "08-01", text: "Yeni aya yeni kitapla değil, eski yanlışlarınla başla." }
+- { date: "08-02", text: "Bildiğin konuları da say; liste sandığından uzun." }
+- { date: "08-03", text: "Bir soruyla inatlaşma; ötekilerin de sende hakkı var." }
+- { date: "08-04", text: "Akşam serinliğinde yapılan kısa tekrar, günü güzel bağlar." }
+- { date: "08-05", text: "Geometri sorusunda bildiğin her açıyı şeklin üstüne yaz." }
+- { date: "08-06", text: "Söylentiye değil kılavuza, tahmine değil çalışmana güven." }
+- { date: "08-07", text: "Dikkatini bir masa lambası gibi kullan: tek sayfayı aydınlat." }
+- { date: "08-08", text: "Bugün ağır ilerliyorsan adımlarını sağlam basıyor olabilirsin." }
+- { date: "08-09", text: "Uyku düzenin de sınav konularından biri sayılır." }
+- { date: "08-10", text: "Bir kavramın ne olmadığını bilmek de onu tanımaktır." }
+- { date: "08-11", text: "Denemede yaşadığın aksilik, sınav için ücretsiz bir uyarıdır." }
+- { date: "08-12", text: "Kayan yıldızı beklerken birkaç kart çevir; dileğine yardımın olsun." }
+- { date: "08-13", text: "Çok çalıştığın günün ardından hafif bir gün planla." }
+- { date: "08-14", text: "“Hepsini unuttum” hissi, ilk birkaç soruda dağılır çoğu kez." }
+- { date: "08-15", text: "Noktalama sorusunda cümleyi içinden oku, sonra kuralı hatırla." }
+- { date: "08-16", text: "Kendini en kötü denemenle de en iyisiyle de tanımlama; gidişata bak." }
+- { date: "08-17", text: "Hazırlık, telaşın yerine koyabileceğin en sakin şeydir." }
+- { date: "08-18", text: "Dört işlemi aceleye getirme; zor kısmı zaten başardın." }
+- { date: "08-19", text: "Bir gün ara verdin diye yol seni unutmadı." }
+- { date: "08-20", text: "Kısa notların, son haftanın en iyi yol arkadaşı olacak." }
+- { date: "08-21", text: "Nefesini uzun ver; sonra soruyu baştan, yavaşça oku." }
+- { date: "08-22", text: "Bugün bir eksik kapat. Yalnızca bir tane, ama tam kapat." }
+- { date: "08-23", text: "Sabrın da tıpkı hafızan gibi tekrarla güçleniyor." }
+- { date: "08-24", text: "Kitabın kenarına yazdığın soru işaretlerini bugün ziyaret et." }
+- { date: "08-25", text: "Sakin geçen çalışma günleri, büyük günlerin mutfağıdır." }
+- { date: "08-26", text: "Büyük hamlelerin ardında uzun ve sessiz hazırlıklar vardır." }
+- { date: "08-27", text: "İyi bildiğin bir testle ısın, sonra yokuşa vur." }
+- { date: "08-28", text: "Sana iyi gelmeyen sohbetten kalkıp masana dönebilirsin." }
+- { date: "08-29", text: "Cevabını değiştireceksen elinde yeni bir gerekçe olsun." }
+- { date: "08-30", text: "Bugün zaferi hatırla; ardındaki planı ve sabrı da." }
+- { date: "08-31", text: "Yaz bitiyor; sıcağa rağmen biriktirdiklerin yanında kalıyor." }
+- { date: "09-01", text: "Eylül defter kokar; içindeki öğrenciye günaydın de." }
+- { date: "09-02", text: "Yetişmeyenlere bakarken yetişenleri elinden düşürme." }
+- { date: "09-03", text: "Sınav sabahının kahvaltısını bile önceden deneyebilirsin." }
+- { date: "09-04", text: "Telaşlı bir saat yerine sakin bir yarım saat seç." }
+- { date: "09-05", text: "Çantanı akşamdan hazırlamak, sabaha bırakılmış bir iyiliktir." }
+- { date: "09-06", text: "Şu an yalnızca önündeki soru var; ötekiler sırasını beklesin." }
+- { date: "09-07", text: "Zor bir soru gördüğünde hatırla: salondaki herkes onu görüyor." }
+- { date: "09-08", text: "Okuyabildiğin her satır, bir zamanlar hecelediğin harflerden oluşuyor." }
+- { date: "09-09", text: "Uzun bir yürüyüşün sonunda deniz görünür; adımlarını sürdür." }
+- { date: "09-10", text: "Dinlenmeyi hak etmek için tükenmen gerekmiyor." }
+- { date: "09-11", text: "Dağınık notlarını tek çatı altında topla; güçleri artsın." }
+- { date: "09-12", text: "Elinden geleni yapmak, her soruyu bilmek demek değildir." }
+- { date: "09-13", text: "Geri çekilip toparlanmak da bir stratejidir." }
+- { date: "09-14", text: "Bir ders kötü gittiyse sonrakine temiz bir sayfayla geç." }
+- { date: "09-15", text: "Okul zilleri çalarken sen de kendi dersini başlat." }
+- { date: "09-16", text: "Bir bilgiyi nerede öğrendiğini hatırla; kendisi de peşinden gelir." }
+- { date: "09-17", text: "İlk okuyuşta anlamaman, ikinci okuyuşun işini tarif eder." }
+- { date: "09-18", text: "Çalışma masanda yalnızca şimdiki dersin eşyası dursun." }
+- { date: "09-19", text: "Emek verdiğin konudan soru çıkınca duyacağın sevinci düşün." }
+- { date: "09-20", text: "Hedef puanını haftalık küçük işlere çevir; elle tutulur olsun." }
+- { date: "09-21", text: "İçindeki eleştirmeni bugün izne çıkar; yerine öğretmen baksın." }
+- { date: "09-22", text: "Tekrarın sıkıcı gelmesi, konunun tanıdıklaştığını gösterebilir." }
+- { date: "09-23", text: "Mevsim dönüyor; programını yeni gün ışığına göre ayarla." }
+- { date: "09-24", text: "Bir kanunu öğrenirken kimi koruduğunu sor." }
+- { date: "09-25", text: "Aradığın özgüven, çözdüğün soruların arasında birikiyor." }
+- { date: "09-26", text: "Türkçeye gösterdiğin özen, bütün derslerde karşına çıkar." }
+- { date: "09-27", text: "Gezmek istediğin şehirden başla; coğrafya yol arkadaşın olsun." }
+- { date: "09-28", text: "Yeniden başlıyorsan sıfırdan değil, bildiklerinin üstünden başlıyorsun." }
+- { date: "09-29", text: "Bugünün kartları bitince durabilirsin; yetinmek de bir beceri." }
+- { date: "09-30", text: "Bir ayı daha emekle kapattın. Çayını keyifle iç." }
+- { date: "10-01", text: "Yapraklar dökülürken sen de işe yaramayan alışkanlığı bırak." }
+- { date: "10-02", text: "Ezberlediğin listeyi bir de sondan başa say." }
+- { date: "10-03", text: "Günün en küçük boşluğuna en küçük tekrarını yerleştir." }
+- { date: "10-04", text: "Fil hafızası dedikleri, biraz da sık tekrarın takma adıdır." }
+- { date: "10-05", text: "Bir öğretmeninin sana söylediği en güzel sözü bugün yanına al." }
+- { date: "10-06", text: "Soru sana ne veriyor, senden ne istiyor? Önce bu ikisini ayır." }
+- { date: "10-07", text: "Kıyas yapacaksan geçen ayki defterinle yap." }
+- { date: "10-08", text: "Hırkanı al, lambanı yak; bu akşam bir konu aydınlanacak." }
+- { date: "10-09", text: "Yanlış sayın artmış olabilir; belki de daha cesur sorular çözüyorsun." }
+- { date: "10-10", text: "Ruh hâlini de yokla; iyi olman her plandan önce gelir." }
+- { date: "10-11", text: "Kendinle ateşkes yap; enerjin konulara lazım." }
+- { date: "10-12", text: "Olayları sıraya koy; tarihler sonra yerlerine oturur." }
+- { date: "10-13", text: "Bir bozkır kasabası başkent oldu; başlangıç noktana takılma." }
+- { date: "10-14", text: "Çözemediğin soruyu sakla; bir ay sonra ilerlemeni o ölçecek." }
+- { date: "10-15", text: "İş, ev ve ders arasında ayırdığın her dakika saygıyı hak ediyor." }
+- { date: "10-16", text: "Öğün atlama; dikkat de mutfaktan beslenir." }
+- { date: "10-17", text: "Kesirler gözünü korkutuyorsa bir tepsi börek düşün." }
+- { date: "10-18", text: "Başlamanın eşiğini alçalt: kitabı açık bırak." }
+- { date: "10-19", text: "Her tekrar, aynı patikadaki otları biraz daha ezer." }
+- { date: "10-20", text: "Bugün anlamadığın yeri tam olarak tarif et; bu da ilerlemedir." }
+- { date: "10-21", text: "Bir arkadaşınla birbirinize beş soru sorun; sohbet derse dönsün." }
+- { date: "10-22", text: "Kararsız kaldığın iki şıkkı ayıran tek sözcüğü ara." }
+- { date: "10-23", text: "Sonucu beklerken de hayat sürüyor; ona da katıl." }
+- { date: "10-24", text: "Kuruluşları kısaltmasıyla değil, gördüğü işle tanı." }
+- { date: "10-25", text: "Bugün kendinden mucize değil, bir oturumluk dikkat iste." }
+- { date: "10-26", text: "Eski denemelerin, sana özel yazılmış bir rehberdir." }
+- { date: "10-27", text: "Zihnin gezintiye çıktıysa kalemin ucuyla satırı izle." }
+- { date: "10-28", text: "Yarına bırakacağın en güzel not: “Buradan devam et.”" }
+- { date: "10-29", text: "Cumhuriyet’e emeğinle katılmaya hazırlanıyorsun. Bayramın kutlu olsun." }
+- { date: "10-30", text: "Öğrendiğin her hak, bir gün birinin işini kolaylaştıracak." }
+- { date: "10-31", text: "Küçük dakikaları biriktir; onların da faizi var." }
+- { date: "11-01", text: "Bir ülke yeni harfler öğrendi; sen de yeni bir konu öğrenebilirsin." }
+- { date: "11-02", text: "Hava erken kararıyor diye gün bitmedi; bir tekrar daha sığar." }
+- { date: "11-03", text: "Cevabı görünce “biliyordum” demek kolay; görmeden söylemeyi dene." }
+- { date: "11-04", text: "Ihlamur demlenene kadar beş kart çevrilir." }
+- { date: "11-05", text: "Bir konudan kaçıyorsan yalnızca ilk sayfasıyla tanış." }
+- { date: "11-06", text: "Hatalarını sınıflandır: bilgi mi, dikkat mi, süre mi?" }
+- { date: "11-07", text: "Gri bir günde bitirilen test, içeride küçük bir güneş açtırır." }
+- { date: "11-08", text: "Yaşın kaç olursa olsun merakın hep ilk ders günündedir." }
+- { date: "11-09", text: "Öğrenmenin sesi pek çıkmaz; bir gün soruyu çözerken fark edersin." }
+- { date: "11-10", text: "Bugün saygını, akla ve bilime ayırdığın bir saatle göster." }
+- { date: "11-11", text: "Bugün bir bilgi dik; tekrarlarla sulamayı unutma." }
+- { date: "11-12", text: "Çalışmayı bitirirken yarınki ilk soruyu işaretle." }
+- { date: "11-13", text: "İyi bir soru sormak, konunun yarısını toparlar." }
+- { date: "11-14", text: "Sandalyeden kalk, biraz gerin; fikirler de kıpırdasın." }
+- { date: "11-15", text: "Çok renkli kalem şart değil; bir kurşun kalem ve dikkat yeter." }
+- { date: "11-16", text: "Tempon başkalarına benzemiyor diye yolundan şüphe etme." }
+- { date: "11-17", text: "Ezber zor geliyorsa ona bir melodi ver." }
+- { date: "11-18", text: "Bugün kendi sınavını hazırla: üç soru yaz, yarın çöz." }
+- { date: "11-19", text: "Moralin düşükken en sevdiğin konuya sığınabilirsin." }
+- { date: "11-20", text: "Çocukluğundaki sen, bugün çözdüğün sorulara hayran kalırdı." }
+- { date: "11-21", text: "Bir yöntemi değiştirmeden önce ona iki hafta şans tanı." }
+- { date: "11-22", text: "Paragrafta kendi fikrini kapıda bırak; yazarı dinle." }
+- { date: "11-23", text: "Bildiğini paylaşınca eksilmezsin; üstelik tekrar etmiş olursun." }
+- { date: "11-24", text: "Sana okumayı öğreten eli hatırla; bugünkü sayfa ona teşekkür olsun." }
+- { date: "11-25", text: "Sınırlarını söylemek ayıp değil: “Bu saat ders saatim.”" }
+- { date: "11-26", text: "İndirimde yeni kitap aramadan önce raftakine bir şans ver." }
+- { date: "11-27", text: "Bir yanlışı silmeden önce ona dikkatle bak." }
+- { date: "11-28", text: "Kaç kez ara verdiğin değil, dönüş yolunu bilmen önemli." }
+- { date: "11-29", text: "Uzun hazırlıkların ortası sisli olur; pusulan günlük planın." }
+- { date: "11-30", text: "Sonbaharın hasadı defterinde; sayfaları şöyle bir karıştır." }
+- { date: "12-01", text: "Yılın son ayı, yarım kalan bir konuya yeter de artar." }
+- { date: "12-02", text: "Soğuk sabahlarda ilk başarı yorgandan çıkmaktır; gerisi daha kolay." }
+- { date: "12-03", text: "Herkesin öğrenme yolu başka; sana uyanı bulman zaman kaybı değil." }
+- { date: "12-04", text: "Derindeki bilgi biraz kazı ister; hatırlamak için acele etme." }
+- { date: "12-05", text: "Hakların tarihini çalışırken her birinin emekle kazanıldığını düşün." }
+- { date: "12-06", text: "Bir mandalina soy, bir konu özetle; ikisi de dilim dilim güzel." }
+- { date: "12-07", text: "Kendini ödüllendirmek için büyük sonuçları bekleme." }
+- { date: "12-08", text: "Bugünkü hedefin, dünden bir tane az dikkat hatası olsun." }
+- { date: "12-09", text: "Bir maddeyi kendi sözlerinle yazınca resmiyet aradan kalkar." }
+- { date: "12-10", text: "İyi bir kamu görevlisi dikkatle dinler; provasını soru köküyle yap." }
+- { date: "12-11", text: "Dağları ezberlerken kendi tırmandığın yokuşu da takdir et." }
+- { date: "12-12", text: "En yerli malı bilgi, kendi cümlenle tuttuğun nottur." }
+- { date: "12-13", text: "Dışarısı ayazken içeride büyüyen bir şey var: birikimin." }
+- { date: "12-14", text: "Listende kalanlar kadar üstünü çizdiklerine de bak." }
+- { date: "12-15", text: "Aynı konuya üçüncü gelişinde ayrıntılar seni kapıda karşılar." }
+- { date: "12-16", text: "Sorunun uzunluğu, zorluğunun ölçüsü değildir." }
+- { date: "12-17", text: "Kendine karşı sabırlı ol; aynı anda altı ders öğreniyorsun." }
+- { date: "12-18", text: "Bir akşamlık erken uyku, bazen en akıllıca çalışma planıdır." }
+- { date: "12-19", text: "Kartı dürüstçe değerlendir; “Tekrar” demek de ilerletir." }
+- { date: "12-20", text: "Bu yıl öğrendiğin en şaşırtıcı bilgiyi birine anlat." }
+- { date: "12-21", text: "En uzun geceden sonra gündüzler uzar; coğrafya da umut verir." }
+- { date: "12-22", text: "Işık her gün biraz artacak; bildiklerin de öyle." }
+- { date: "12-23", text: "Yapabildiğini gördüğün günleri not et; zor günde okursun." }
+- { date: "12-24", text: "Boş bir kâğıda bildiklerini dök; ne kadar dolduğuna şaşıracaksın." }
+- { date: "12-25", text: "Hedefini hatırlatan küçük bir şeyi masanda tut." }
+- { date: "12-26", text: "Kar sessiz yağar ama sabah her yer değişmiştir; tekrarı da öyle düşün." }
+- { date: "12-27", text: "Uzun yoldan geleni karşılayanlar olur; senin de olacak." }
+- { date: "12-28", text: "Yeni yıl kararını beklemeden küçük bir provasını bugün yap." }
+- { date: "12-29", text: "Bu yıl yanında duranlara bir teşekkür mesajı gönder." }
+- { date: "12-30", text: "Yılın yanlışlarını affet, öğrettiklerini yanına al." }
+- { date: "12-31", text: "Bir yıl boyunca öğrendin, unuttun, yeniden öğrendin. Emeğine sağlık." }
