@@ -1,0 +1,20 @@
+import { once } from 'es-toolkit/function';
+import { randomUUID } from 'expo-crypto';
+
+import { openDeviceSqlite } from '@/services/deviceSqlite';
+import type { Services } from '@/services/types';
+
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { exposeDevTools } from './devTools';
+
+/** Returns the services for the browser preview. End-to-end tests set `apiUrl` in localStorage. */
+export function createBrowserServices(): Services {
+  const openSqlite = once(openDeviceSqlite);
+  exposeDevTools(openSqlite);
+  return {
+    apiUrl: localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`,
+    openSqlite,
+    generateId: randomUUID,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}

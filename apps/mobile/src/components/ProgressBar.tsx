@@ -1,0 +1,42 @@
+import { clamp } from 'es-toolkit/math';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import type { AccentName } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+import { radius } from '@/theme/tokens';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+  accent?: AccentName;
+  height?: number;
+}
+
+export function ProgressBar({
+  label,
+  progress,
+  accent,
+  height = 8,
+}: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percent = clamp(progress, 0, 1) * 100;
+  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+  const shape = { height, borderRadius: radius.pill };
+  const fillColor = accent ? colors[accent].text : colors.primary;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(percent)}
+      style={[shape, { backgroundColor: colors.border, overflow: 'hidden' }]}
+    >
+      <Animated.View style={[shape, { backgroundColor: fillColor }, widthStyle]} />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { eq } from 'drizzle-orm';
+
+import type { QueryRunner } from './database';
+import { storedValues } from './schema/storedValues';
+
+export interface StoredValue<Value> {
+  key: string;
+  load(db: QueryRunner): Promise<Value>;
+  save(tx: QueryRunner, value: Value): Promise<void>;
+}
+
+/** Declares one JSON value in the database. `load` returns `defaultValue` until it is saved. */
+export function defineStoredValue<Value>(key: string, defaultValue: Value): StoredValue<Value> {
+  return {
+    key,
+    async load(db) {
+      const row = await db.select().from(storedValues).where(eq(storedValues.key, key)).get();
+      return row ? (row.value as Value) : defaultValue;
+    },
+    async save(tx, value) {
+      await tx
+        .insert(storedValues)
+        .values({ key, value })
+        .onConflictDoUpdate({ target: storedValues.key, set: { value } });
+    },
+  };
+}

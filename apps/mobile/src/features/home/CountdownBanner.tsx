@@ -1,0 +1,111 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Mascot } from '@/components/Mascot';
+import { Column, Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { CLOCK_REFRESH_INTERVAL_MS } from '@/features/scheduling/queries';
+import { getExamCountdown } from '@/features/settings/examCountdown';
+import { ExamDatePicker } from '@/features/settings/ExamDatePicker';
+import { useProfile, useUpdateProfile } from '@/features/settings/useSettings';
+import { useFormatters } from '@/i18n/formatters';
+import { createStylesHook } from '@/theme/createStylesHook';
+import { radius, spacing } from '@/theme/tokens';
+import { useNow } from '@/utils/useNow';
+
+interface BannerText {
+  caption: string;
+  headline: string;
+  pill: string;
+}
+
+function useBannerText(examDate: string | null): BannerText {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const countdown = getExamCountdown(examDate, useNow(CLOCK_REFRESH_INTERVAL_MS));
+  switch (countdown.kind) {
+    case 'unset':
+      return {
+        caption: t('home.examQuestion'),
+        headline: t('home.setExamDate'),
+        pill: t('home.pickDate'),
+      };
+    case 'passed':
+      return {
+        caption: t('home.examPassedCaption'),
+        headline: t('home.examPassed'),
+        pill: t('home.pickNewDate'),
+      };
+    case 'today':
+      return {
+        caption: t('home.examTodayCaption'),
+        headline: t('home.examToday'),
+        pill: t('home.goodLuck'),
+      };
+    case 'upcoming':
+      return {
+        caption: t('home.untilExam'),
+        headline: t('common.days', { count: countdown.dayCount }),
+        pill: formatDate(countdown.examDate),
+      };
+  }
+}
+
+const SHORT_HEADLINE_LENGTH = 9;
+
+export function CountdownBanner(): ReactElement {
+  const styles = useStyles();
+  const { examDate } = useProfile();
+  const updateProfile = useUpdateProfile();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { caption, headline, pill } = useBannerText(examDate);
+  const isNarrow = useWindowDimensions().width < 360;
+  const largeVariant = isNarrow ? 'display' : 'hero';
+  return (
+    <>
+      <Touchable onPress={() => setIsPickerOpen(true)} pressedStyle={{ opacity: 0.85 }}>
+        <Banner>
+          <Row gap="sm">
+            <Column isFlexible align="flex-start">
+              <AppText variant="label" tone="onPrimary">
+                {caption}
+              </AppText>
+              <AppText
+                variant={headline.length > SHORT_HEADLINE_LENGTH ? 'title' : largeVariant}
+                tone="onPrimary"
+              >
+                {headline}
+              </AppText>
+              <View style={styles.pill}>
+                <AppText variant="tag" tone="onPrimary">
+                  {pill}
+                </AppText>
+              </View>
+            </Column>
+            <Mascot pose="waving" size={isNarrow ? 84 : 104} />
+          </Row>
+        </Banner>
+      </Touchable>
+      {isPickerOpen && (
+        <ExamDatePicker
+          examDate={examDate}
+          onChange={(date) => updateProfile({ examDate: date })}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  pill: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.panel,
+    backgroundColor: colors.gradientOverlay,
+  },
+}));

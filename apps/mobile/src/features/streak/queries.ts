@@ -1,0 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { CLOCK_REFRESH_INTERVAL_MS } from '@/features/scheduling/queries';
+import { loadDailyStudySeconds } from '@/features/study-time/studySessions';
+import { useLocalQuery } from '@/runtime/useLocalQuery';
+
+import { calculateStreak } from './streak';
+
+export function useStreak(): UseQueryResult<number> {
+  return useLocalQuery(
+    ['streak'],
+    async (db) => calculateStreak(await loadDailyStudySeconds(db), Date.now()),
+    { refetchInterval: CLOCK_REFRESH_INTERVAL_MS },
+  );
+}

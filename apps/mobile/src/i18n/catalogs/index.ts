@@ -1,0 +1,12 @@
+export { common } from './common';
+export { content } from './content';
+export { decks } from './decks';
+export { home } from './home';
+export { levels } from './levels';
+export { onboarding } from './onboarding';
+export { review } from './review';
+export { settings } from './settings';
+export { sources } from './sources';
+export { streak } from './streak';
+export { tabs } from './tabs';
+export { visuals } from './visuals';

@@ -1,0 +1,48 @@
+import { defineCatalog } from '../defineCatalog';
+
+export const settings = defineCatalog({
+  tr: {
+    study: 'Çalışma',
+    level: 'Sınav düzeyi',
+    newPerDay: 'Günlük yeni kart',
+    newPerDayDescription:
+      'Her yeni kart sonraki günlere tekrar ekler. 0 seçersen yalnızca gördüğün kartlar gelir.',
+    cardUnit: 'kart',
+    examDate: 'Sınav tarihi',
+    notSet: 'Seçilmedi',
+    removeExamDate: 'Sınav tarihini kaldır',
+    reminderTime: 'Hatırlatma saati',
+    appearance: 'Görünüm',
+    theme: 'Tema',
+    themeDark: 'Koyu',
+    themeLight: 'Açık',
+    auto: 'Otomatik',
+    followsDevice: 'Telefonun ayarını izler',
+    language: 'Dil',
+    cardsStayTurkish: 'Kartlar Türkçe kalır',
+    about: 'Hakkında',
+    version: 'Sürüm',
+  },
+  en: {
+    study: 'Study',
+    level: 'Exam level',
+    newPerDay: 'Daily new cards',
+    newPerDayDescription:
+      'Each new card adds reviews to later days. With 0, only cards you have seen come.',
+    cardUnit: 'cards',
+    examDate: 'Exam date',
+    notSet: 'Not set',
+    removeExamDate: 'Remove exam date',
+    reminderTime: 'Reminder time',
+    appearance: 'Appearance',
+    theme: 'Theme',
+    themeDark: 'Dark',
+    themeLight: 'Light',
+    auto: 'Auto',
+    followsDevice: 'Follows your phone',
+    language: 'Language',
+    cardsStayTurkish: 'Cards stay in Turkish',
+    about: 'About',
+    version: 'Version',
+  },
+});

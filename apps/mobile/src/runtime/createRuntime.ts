@@ -1,0 +1,35 @@
+import { type ApiClient, createApiClient } from '@/api/client';
+import { type Database, openDatabase, type QueryRunner } from '@/database/database';
+import { defineStoredValue } from '@/database/storedValue';
+import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
+import type { Services } from '@/services/types';
+
+/** The objects that live as long as the app does. */
+export interface Runtime {
+  services: Services;
+  database: Database;
+  api: ApiClient;
+  settingsStore: SettingsStore;
+  deviceId: string;
+}
+
+const storedDeviceId = defineStoredValue<string | null>('deviceId', null);
+
+async function ensureDeviceId(tx: QueryRunner, generateId: () => string): Promise<string> {
+  const existingId = await storedDeviceId.load(tx);
+  if (existingId) return existingId;
+  const deviceId = generateId();
+  await storedDeviceId.save(tx, deviceId);
+  return deviceId;
+}
+
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const database = await openDatabase(await services.openSqlite());
+  return {
+    services,
+    database,
+    api: createApiClient(services.apiUrl),
+    settingsStore: await createSettingsStore(database),
+    deviceId: await database.write((tx) => ensureDeviceId(tx, services.generateId)),
+  };
+}

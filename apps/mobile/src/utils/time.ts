@@ -1,0 +1,30 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+
+// An instant is a number of milliseconds since the Unix epoch. A local date is "YYYY-MM-DD".
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function toLocalDate(instant: number | Date): string {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns the instant at which `localDate` starts in the device's time zone. */
+export function parseLocalDate(localDate: string): number {
+  return parseISO(localDate).getTime();
+}
+
+/** Returns the local midnight that starts the day `dayOffset` days after the day of `instant`. */
+export function getDayStart(instant: number, dayOffset = 0): number {
+  return addDays(startOfDay(instant), dayOffset).getTime();
+}
+
+/** Returns 0 on `localDate` itself, and a negative number after it. */
+export function countDaysUntil(localDate: string, now: number): number {
+  return differenceInCalendarDays(parseLocalDate(localDate), now);
+}
