@@ -1,5 +1,6 @@
 """Process setup that the production and development entry points share."""
 
+import gc
 import logging
 import sys
 
@@ -19,6 +20,12 @@ def configure_logging(settings: Settings) -> None:
     logging.basicConfig(
         level=settings.log_level, format="%(asctime)s %(levelname)s %(name)s: %(message)s"
     )
+
+
+def prepare_api_process(settings: Settings) -> None:
+    configure_logging(settings)
+    # A page of records triggers full garbage collections, which need not scan imported modules.
+    gc.freeze()
 
 
 def run_uvicorn(app_factory: str, host: str, port: int, worker_count: int = 1) -> None:

@@ -4,12 +4,12 @@ from fastapi import FastAPI
 
 from akilda.accounts.google import GoogleAuthTokenVerifier
 from akilda.app import Services, create_app
-from akilda.process import configure_logging
+from akilda.process import prepare_api_process
 from akilda.settings import ProductionSettings
 
 
 def create_production_app() -> FastAPI:
     settings = ProductionSettings()
-    configure_logging(settings)
+    prepare_api_process(settings)
     verifier = GoogleAuthTokenVerifier(settings.google_client_ids)
     return create_app(settings, Services(google_token_verifier=verifier))

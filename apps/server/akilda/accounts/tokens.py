@@ -19,6 +19,10 @@ class TokenClaims:
     auth_session_id: UUID
 
 
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, expires_at: datetime, secret: SecretStr) -> str:
     payload = {
         "sub": str(claims.account_id),
@@ -26,14 +30,14 @@ def encode_token(claims: TokenClaims, expires_at: datetime, secret: SecretStr) -
         "aud": AUDIENCE,
         "exp": expires_at,
     }
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, secret: SecretStr) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_key(secret),
             algorithms=[ALGORITHM],
             audience=AUDIENCE,
             options={"require": ["sub", "sid", "exp"]},

@@ -42,12 +42,13 @@ class RecordList:
 
     @cached_property
     def pull_statement(self) -> Executable:
-        """Selects up to `limit` rows of `account_id` with a revision above `cursor`."""
+        """Selects up to `limit` rows of `account_id` after `cursor`, through `next_cursor`."""
         columns = self.model.__table__.c
         return (
             select(*(column for column in columns if column is not columns.account_id))
             .where(columns.account_id == bindparam("account_id"))
             .where(columns.revision > bindparam("cursor"))
+            .where(columns.revision <= bindparam("next_cursor"))
             .order_by(columns.revision)
             .limit(bindparam("limit"))
         )

@@ -59,19 +59,19 @@ def merge_records(session: Session, account: AccountRow, request: SyncRequest) -
 
 def pull_changes(session: Session, account: AccountRow, cursor: int) -> SyncResponse:
     parameters = {"account_id": account.id, "cursor": cursor, "limit": MAX_LIST_LENGTH}
+    next_cursor = account.revision
     rows_by_list: dict[str, list[dict[str, Any]]] = {}
     for record_list in RECORD_LISTS:
-        result = session.execute(record_list.pull_statement, parameters)
-        names = list(result.keys())
-        rows_by_list[record_list.name] = [
-            dict(zip(names, row, strict=True)) for row in result.all()
-        ]
+        result = session.execute(
+            record_list.pull_statement, {**parameters, "next_cursor": next_cursor}
+        )
+        column_names = list(result.keys())
+        rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+        rows_by_list[record_list.name] = rows
+        # The page ends where a full list ends, so that no list skips a revision.
+        if len(rows) == MAX_LIST_LENGTH:
+            next_cursor = rows[-1]["revision"]
 
-    # The page ends where the first full list ends, so that no list skips a revision.
-    next_cursor = min(
-        (rows[-1]["revision"] for rows in rows_by_list.values() if len(rows) == MAX_LIST_LENGTH),
-        default=account.revision,
-    )
     page = {
         "epoch": get_server_state(session).epoch,
         "cursor": next_cursor,
