@@ -72,7 +72,7 @@ def keep_card_sort_indexes(contents: list[Content], rows: Sequence[ContentRow]) 
     """Replace each card's index in its file with a `sortIndex` that is stable across imports."""
     stored_indexes: dict[str, dict[str, int]] = defaultdict(dict)
     for row in rows:
-        if row.kind == "cards":
+        if row.kind == "cards" and not row.is_removed:
             stored_indexes[row.data["deckId"]][row.id] = row.data["sortIndex"]
     card_ids: dict[str, list[str]] = defaultdict(list)
     for content in contents:

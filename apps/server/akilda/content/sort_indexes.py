@@ -8,7 +8,9 @@ def assign_sort_indexes(ids: list[str], stored_indexes: dict[str, int]) -> dict[
 
     Indexes have gaps, so inserting, moving or removing one card changes no other card.
     """
-    stored_ids = sorted(stored_indexes, key=stored_indexes.__getitem__)
+    # Of two ids with the same stored index, only one can keep it.
+    id_by_index = {index: stored_id for stored_id, index in stored_indexes.items()}
+    stored_ids = [id_by_index[index] for index in sorted(id_by_index)]
     blocks = SequenceMatcher(a=ids, b=stored_ids, autojunk=False).get_matching_blocks()
     indexes: list[int] = []
     for start, _, size in blocks:
