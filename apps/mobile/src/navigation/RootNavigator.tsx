@@ -5,7 +5,6 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { DeckScreen } from '@/features/decks/DeckScreen';
@@ -22,7 +21,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** The widget and the reminder open `akilda://home`. */
 const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: [createURL('/')],
+  prefixes: ['akilda://'],
   config: { screens: { Tabs: { screens: { Home: 'home' } } } },
 };
 

@@ -12,7 +12,7 @@ import { CardSheet } from '@/features/content/CardSheet';
 import type { AccentName } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
-import type { CardStatus, CardSummary } from './queries';
+import type { CardStatus, CardSummary } from './cardSummaries';
 
 export const STATUS_ACCENTS: Record<CardStatus, AccentName> = {
   new: 'blue',

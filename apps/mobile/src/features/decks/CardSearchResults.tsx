@@ -6,7 +6,8 @@ import { MessageView } from '@/components/MessageView';
 import { QueryView } from '@/components/QueryView';
 
 import { CardList } from './CardList';
-import { MAX_SEARCH_RESULTS, useCardSearch } from './queries';
+import { MAX_SEARCH_RESULTS } from './cardSummaries';
+import { useCardSearch } from './queries';
 
 export function CardSearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();

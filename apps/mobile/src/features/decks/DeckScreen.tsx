@@ -16,7 +16,8 @@ import { spacing } from '@/theme/tokens';
 
 import { CardList } from './CardList';
 import { DeckSummary } from './DeckSummary';
-import { type CardStatus, useDeckCards } from './queries';
+import type { CardStatus } from './cardSummaries';
+import { useDeckCards } from './queries';
 
 const STATUSES: CardStatus[] = ['new', 'learning', 'learned'];
 

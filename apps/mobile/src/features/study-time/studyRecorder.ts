@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { clamp, sumBy } from 'es-toolkit/math';
 
 import type { QueryRunner } from '@/database/database';
 import type { StudySession } from '@/database/schema/progress';
@@ -15,8 +15,9 @@ type SessionInterval = StudyInterval & { id: string };
 /** Records the foreground time of one review or game as study sessions. */
 export class StudyRecorder {
   private readonly intervals: SessionInterval[] = [];
-  private unsavedIntervals = new Set<SessionInterval>();
   private openInterval: SessionInterval | null = null;
+  /** The intervals before this index are closed and stored. */
+  private savedCount = 0;
 
   constructor(
     private readonly kind: StudySession['kind'],
@@ -24,54 +25,54 @@ export class StudyRecorder {
   ) {}
 
   resume(now: number): void {
-    this.openInterval ??= this.addInterval({ startedAt: now, endedAt: now });
+    if (!this.openInterval) this.startInterval(now);
   }
 
   /** Ends the open session. `saveSessions` stores it. */
   pause(now: number): void {
-    if (this.openInterval) this.extendOpenInterval(now);
+    if (this.openInterval) this.extendInterval(this.openInterval, now);
     this.openInterval = null;
   }
 
   /** Stores the time so far and one answer. Returns the id of the session that counts it. */
   async recordAnswer(tx: QueryRunner, now: number, isCorrect: boolean): Promise<string> {
-    const interval = this.extendOpenInterval(now);
-    await this.saveSessions(tx);
+    const extended = this.openInterval && this.extendInterval(this.openInterval, now);
+    const interval = extended?.endedAt === now ? extended : this.startInterval(now);
+    await this.saveSessions(tx, interval);
     await countSessionAnswer(tx, interval.id, isCorrect);
     return interval.id;
   }
 
-  async saveSessions(tx: QueryRunner): Promise<void> {
-    const intervals = this.unsavedIntervals;
-    this.unsavedIntervals = new Set();
-    for (const interval of intervals) {
-      await saveStudySession(tx, { id: interval.id, kind: this.kind }, interval);
+  /** Stores the sessions that have any duration, and `answeredInterval` even if it has none. */
+  async saveSessions(tx: QueryRunner, answeredInterval?: SessionInterval): Promise<void> {
+    const unsavedIntervals = this.intervals.slice(this.savedCount);
+    for (const interval of unsavedIntervals) {
+      if (interval.endedAt > interval.startedAt || interval === answeredInterval) {
+        await saveStudySession(tx, { id: interval.id, kind: this.kind }, interval);
+      }
     }
+    // The last of them may still grow.
+    this.savedCount += Math.max(0, unsavedIntervals.length - 1);
   }
 
   getDurationSec(): number {
     return sumBy(this.intervals, ({ startedAt, endedAt }) => endedAt - startedAt) / 1000;
   }
 
-  private addInterval(interval: StudyInterval): SessionInterval {
-    const sessionInterval = { ...interval, id: this.generateId() };
-    this.intervals.push(sessionInterval);
-    return sessionInterval;
+  private startInterval(startedAt: number): SessionInterval {
+    this.openInterval = { id: this.generateId(), startedAt, endedAt: startedAt };
+    this.intervals.push(this.openInterval);
+    return this.openInterval;
   }
 
-  private extendOpenInterval(now: number): SessionInterval {
-    let interval = this.openInterval ?? this.addInterval({ startedAt: now, endedAt: now });
-    const endedAt = Math.max(interval.endedAt, Math.min(now, interval.endedAt + IDLE_TIMEOUT_MS));
+  /** Extends `interval` toward `now`, and returns it or its continuation after midnight. */
+  private extendInterval(interval: SessionInterval, now: number): SessionInterval {
+    const endedAt = clamp(now, interval.endedAt, interval.endedAt + IDLE_TIMEOUT_MS);
+    let current = interval;
     for (const part of splitAtMidnight({ startedAt: interval.startedAt, endedAt })) {
-      if (part.startedAt !== interval.startedAt) interval = this.addInterval(part);
-      interval.endedAt = part.endedAt;
-      this.unsavedIntervals.add(interval);
+      if (part.startedAt !== current.startedAt) current = this.startInterval(part.startedAt);
+      current.endedAt = part.endedAt;
     }
-    if (endedAt !== now) {
-      interval = this.addInterval({ startedAt: now, endedAt: now });
-      this.unsavedIntervals.add(interval);
-    }
-    this.openInterval = interval;
-    return interval;
+    return current;
   }
 }
