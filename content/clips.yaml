@@ -9,7 +9,7 @@
   title: Meclisin Sayıları
   videoFile: clips/parliament-majorities.mp4
   posterFile: clips/parliament-majorities.jpg
-  deckId: null
+  deckId: legislature
   durationSec: 35
 - id: foehn-wind
   title: Yamaç Yağışı ve Fön
@@ -87,7 +87,7 @@
   title: Anayasa Mahkemesi
   videoFile: clips/constitutional-court.mp4
   posterFile: clips/constitutional-court.jpg
-  deckId: null
+  deckId: judiciary
   durationSec: 37
 - id: reform-years
   title: Laikliğin Adımları
@@ -111,7 +111,7 @@
   title: Dört Yüksek Mahkeme
   videoFile: clips/high-courts.mp4
   posterFile: clips/high-courts.jpg
-  deckId: null
+  deckId: judiciary
   durationSec: 35
 - id: seljuk-battles
   title: Anadolu Nasıl Yurt Oldu?
@@ -129,17 +129,15 @@
   title: Deprem Kuşakları
   videoFile: clips/fault-zones.mp4
   posterFile: clips/fault-zones.jpg
-  deckId: null
+  deckId: natural-disasters
   durationSec: 36
 - id: ottoman-constitutionalism
   title: Meşrutiyete Giden Yol
   videoFile: clips/ottoman-constitutionalism.mp4
   posterFile: clips/ottoman-constitutionalism.jpg
-  deckId: null
   durationSec: 35
 - id: united-nations
   title: Birleşmiş Milletler
   videoFile: clips/united-nations.mp4
   posterFile: clips/united-nations.jpg
-  deckId: null
   durationSec: 34
