@@ -1,11 +1,10 @@
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
-import type { ReactElement } from 'react';
-
 import { PickerSheet } from '@/components/PickerSheet';
 import type { DateTimePickerProps } from '@/services/types';
 import { useTheme } from '@/theme/ThemeProvider';
 import { fontFamily, fontSize, radius, spacing } from '@/theme/tokens';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import type { ReactElement } from 'react';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

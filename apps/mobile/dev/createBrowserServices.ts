@@ -1,8 +1,7 @@
-import { once } from 'es-toolkit/function';
-import { randomUUID } from 'expo-crypto';
-
 import { openDeviceSqlite } from '@/services/deviceSqlite';
 import type { Services } from '@/services/types';
+import { once } from 'es-toolkit/function';
+import { randomUUID } from 'expo-crypto';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { exposeDevTools } from './devTools';

@@ -1,7 +1,6 @@
-import Constants from 'expo-constants';
-
 import { createDeviceServices } from '@/services/createDeviceServices';
 import type { Services } from '@/services/types';
+import Constants from 'expo-constants';
 
 /** Returns the device services, pointed at the API on the computer that serves the bundle. */
 export function createPhoneServices(): Services {

@@ -1,8 +1,7 @@
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
-
-import { App } from '@/App';
 
 import { createBrowserServices } from './createBrowserServices';
 import { createPhoneServices } from './createPhoneServices';

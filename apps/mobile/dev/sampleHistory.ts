@@ -1,15 +1,13 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-import { groupBy } from 'es-toolkit/array';
-import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit/math';
 
 import type { Database } from '@/database/database';
-import { cards, decks } from '@/database/schema/content';
 import { cardStates, reviewLogs, studySessions } from '@/database/schema/progress';
-import type { ReviewLog, StudySession } from '@/database/schema/progress';
+import type { CardState, Rating, ReviewLog, StudySession } from '@/database/schema/progress';
 import { upsertRows } from '@/database/upsertRows';
-import { replayReviewLogs } from '@/features/scheduling/scheduler';
-import { HOUR_MS, toLocalDate } from '@/utils/time';
+import { loadNewCardIds } from '@/features/scheduling/newCards';
+import { applyRating } from '@/features/scheduling/scheduler';
+import { DEFAULT_PROFILE } from '@/features/settings/profile';
+import { getDayStart, HOUR_MS, toLocalDate } from '@/utils/time';
 
 import { createSeededRandom } from './seededRandom';
 
@@ -18,11 +16,13 @@ export interface SampleHistoryOptions {
   dayCount: number;
   breakDayCount?: number;
   newPerDay: number;
+  /** A day with fewer logs than this is filled up with early reviews. */
   logsPerDay: number;
 }
 
 const SECONDS_PER_REVIEW = 9;
-const SUCCESS_RATE = 0.84;
+const FIRST_SIGHT_SUCCESS_RATE = 0.55;
+const SUCCESS_RATE = 0.88;
 
 /** Stores a plausible study history for the cached cards, for screenshots and benchmarks. */
 export async function insertSampleHistory(
@@ -31,52 +31,57 @@ export async function insertSampleHistory(
 ): Promise<void> {
   const random = createSeededRandom(1);
   const deviceId = crypto.randomUUID();
-  const cardRows = await database.read((db) =>
-    db
-      .select({ id: cards.id })
-      .from(cards)
-      .innerJoin(decks, eq(decks.id, cards.deckId))
-      .orderBy(decks.sortIndex, cards.sortIndex),
+  const cardIds = await database.read((db) =>
+    loadNewCardIds(db, DEFAULT_PROFILE, {}, dayCount * newPerDay),
   );
-  const logs: ReviewLog[] = [];
-  const sessions: StudySession[] = [];
+  const states = new Map<string, CardState>();
 
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    const day = addDays(startOfDay(Date.now()), dayIndex - dayCount - breakDayCount);
-    const startedAt = day.getTime() + 12 * HOUR_MS;
-    const seenCount = Math.min((dayIndex + 1) * newPerDay, cardRows.length);
-    const logCount = Math.max(newPerDay, Math.round(logsPerDay * (0.6 + 0.8 * random())));
-    const dayLogs = Array.from({ length: logCount }, (_, index): ReviewLog => {
-      const cardIndex = index < newPerDay ? seenCount - 1 - index : random() * seenCount;
-      return {
+  function simulateDay(dayIndex: number, startedAt: number): ReviewLog[] {
+    const logs: ReviewLog[] = [];
+    function rateCard(cardId: string, rating: Rating): void {
+      const log: ReviewLog = {
         id: crypto.randomUUID(),
-        cardId: cardRows[Math.floor(cardIndex)]?.id ?? '',
-        rating: random() < SUCCESS_RATE ? 'easy' : 'again',
-        reviewedAt: startedAt + index * SECONDS_PER_REVIEW * 1000,
+        cardId,
+        rating,
+        reviewedAt: startedAt + logs.length * SECONDS_PER_REVIEW * 1000,
         elapsedMs: Math.round(SECONDS_PER_REVIEW * 1000 * (0.5 + random())),
         deviceId,
         syncStatus: 'pending',
       };
-    });
-    logs.push(...dayLogs);
-    sessions.push({
-      id: crypto.randomUUID(),
-      kind: 'review',
-      startedAt,
-      localDate: toLocalDate(startedAt),
-      durationSec: logCount * SECONDS_PER_REVIEW,
-      cardsSeen: logCount,
-      correct: dayLogs.filter((log) => log.rating === 'easy').length,
-      syncStatus: 'pending',
-    });
+      logs.push(log);
+      states.set(cardId, applyRating(states.get(cardId) ?? null, log));
+    }
+    function studyCard(cardId: string): void {
+      const successRate = states.has(cardId) ? SUCCESS_RATE : FIRST_SIGHT_SUCCESS_RATE;
+      if (random() > successRate) rateCard(cardId, 'again');
+      rateCard(cardId, 'easy');
+    }
+
+    const dayEnd = getDayStart(startedAt, 1);
+    const seenIds = cardIds.slice(0, (dayIndex + 1) * newPerDay);
+    seenIds.filter((cardId) => (states.get(cardId)?.due ?? 0) < dayEnd).forEach(studyCard);
+    while (logs.length < logsPerDay)
+      studyCard(seenIds[Math.floor(random() * seenIds.length)] ?? '');
+    return logs;
   }
 
-  const states = Object.values(groupBy(logs, (log) => log.cardId)).flatMap(
-    (cardLogs) => replayReviewLogs(cardLogs) ?? [],
-  );
   await database.write(async (tx) => {
-    await upsertRows(tx, reviewLogs, logs);
-    await upsertRows(tx, cardStates, states);
-    await upsertRows(tx, studySessions, sessions);
+    for (const dayIndex of range(dayCount)) {
+      const startedAt = getDayStart(Date.now(), dayIndex - dayCount - breakDayCount) + 12 * HOUR_MS;
+      const logs = simulateDay(dayIndex, startedAt);
+      const session: StudySession = {
+        id: crypto.randomUUID(),
+        kind: 'review',
+        startedAt,
+        localDate: toLocalDate(startedAt),
+        durationSec: logs.length * SECONDS_PER_REVIEW,
+        cardsSeen: logs.length,
+        correct: logs.filter((log) => log.rating === 'easy').length,
+        syncStatus: 'pending',
+      };
+      await upsertRows(tx, reviewLogs, logs);
+      await upsertRows(tx, studySessions, [session]);
+    }
+    await upsertRows(tx, cardStates, [...states.values()]);
   });
 }

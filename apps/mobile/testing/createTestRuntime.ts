@@ -25,7 +25,10 @@ export async function saveContent(runtime: Runtime, content: Partial<ContentPage
 }
 
 /** Creates the app's runtime on an in-memory database that holds `content`. */
-export async function createTestRuntime(content: Partial<ContentPage> = {}, services: Partial<Services> = {}): Promise<Runtime> {
+export async function createTestRuntime(
+  content: Partial<ContentPage> = {},
+  services: Partial<Services> = {},
+): Promise<Runtime> {
   const runtime = await createRuntime(createTestServices(services));
   await saveContent(runtime, content);
   return runtime;

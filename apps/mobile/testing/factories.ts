@@ -1,6 +1,8 @@
 import type { ApiSchemas, ContentPage } from '@/api/types';
 
-type Builder<Name extends keyof ApiSchemas> = (overrides?: Partial<ApiSchemas[Name]>) => ApiSchemas[Name];
+type Builder<Name extends keyof ApiSchemas> = (
+  overrides?: Partial<ApiSchemas[Name]>,
+) => ApiSchemas[Name];
 
 export const buildSubject: Builder<'Subject'> = (overrides) => ({
   id: 'history',
@@ -60,10 +62,14 @@ export const buildContentPage: Builder<'ContentPage'> = (overrides) => ({
 });
 
 /** Returns one subject with one deck, whose cards are `card-0`, `card-1` and so on. */
-export function buildDeckContent(cardCount: number): Pick<ContentPage, 'subjects' | 'decks' | 'cards'> {
+export function buildDeckContent(
+  cardCount: number,
+): Pick<ContentPage, 'subjects' | 'decks' | 'cards'> {
   return {
     subjects: [buildSubject()],
     decks: [buildDeck()],
-    cards: Array.from({ length: cardCount }, (_, sortIndex) => buildCard({ id: `card-${sortIndex}`, sortIndex })),
+    cards: Array.from({ length: cardCount }, (_, sortIndex) =>
+      buildCard({ id: `card-${sortIndex}`, sortIndex }),
+    ),
   };
 }

@@ -1,8 +1,9 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import type { SampleHistoryOptions } from '../../dev/sampleHistory';
-import { translate } from './messages';
+
 import { API_URL } from './addresses';
+import { translate } from './messages';
 
 export { expect };
 

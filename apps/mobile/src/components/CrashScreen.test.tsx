@@ -1,9 +1,12 @@
-import { createTestServices } from '@testing/createTestRuntime';
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
+import { createTestServices } from '@testing/createTestRuntime';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 it('offers a retry when the database cannot be opened', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -20,24 +20,29 @@ const BODY = `<g fill="${SHADE}">
     <rect x="64" y="160" width="28" height="32" rx="12"/><rect x="108" y="160" width="28" height="32" rx="12"/>
   </g>`;
 
-const HEAD = `<g fill="${SHADE}">
+const EARS = `<g fill="${SHADE}">
     <ellipse cx="38" cy="88" rx="35" ry="43" transform="rotate(-12 38 88)"/>
     <ellipse cx="162" cy="88" rx="35" ry="43" transform="rotate(12 162 88)"/>
   </g>
   <g fill="${PINK}">
     <ellipse cx="39" cy="90" rx="22" ry="29" transform="rotate(-12 39 90)"/>
     <ellipse cx="161" cy="90" rx="22" ry="29" transform="rotate(12 161 90)"/>
-  </g>
-  <rect x="46" y="38" width="108" height="104" rx="52" fill="${SKIN}"/>
+  </g>`;
+
+const FACE = `<rect x="46" y="38" width="108" height="104" rx="52" fill="${SKIN}"/>
   ${drawLine('M100 104v30q0 22 20 20q12-2 13-14', SKIN, 22)}
   ${drawLine('M94 116q6 3 12 0M94 126q6 3 12 0', SHADE, 3)}
   <g fill="${PINK}"><ellipse cx="66" cy="111" rx="9" ry="6"/><ellipse cx="134" cy="111" rx="9" ry="6"/></g>
   ${drawLine('M94 40q-4-12 3-16M103 40q1-10 9-12', SKIN, 6)}`;
 
+const HEAD = EARS + FACE;
+
 const HAPPY_EYES = drawLine('M67 92q11-15 22 0M111 92q11-15 22 0', INK, 5);
 const CLOSED_EYES = drawLine('M67 88q11 10 22 0M111 88q11 10 22 0', INK, 5);
-const RIGHT_ARM = drawLine('M130 160q24 2 38-16', SHADE, 20);
-const LEFT_ARM = drawLine('M70 160q-24 2-38-16', SHADE, 20);
+const RIGHT_ARM = drawLine('M130 162q28-2 38-30', SKIN, 21);
+const LEFT_ARM = drawLine('M70 162q-28-2-38-30', SKIN, 21);
+
+const WAVE_LINES = drawLine('M15 136q0 9 5 16M6 138q0 12 6 21', '#FFC800', 3.5);
 
 const GRADUATION_CAP = `<path d="M76 30h48v18q-24 9-48 0z" fill="#33424F"/><path d="M100 8l48 19-48 19-48-19z" fill="#4A5B6C"/>
   ${drawLine('M100 27l38 5v19', '#FFC800', 3.5)}`;
@@ -52,19 +57,14 @@ const CROSSED_CLOUD = `<path d="M150 38a11 11 0 0 1 1-22a15 15 0 0 1 29-1a11.5 1
 
 const POSES = {
   standing: BODY + HEAD + drawOpenEyes(),
-  waving:
-    BODY +
-    RIGHT_ARM +
-    HEAD +
-    drawOpenEyes() +
-    drawLine('M184 138q4 8 1 16M193 134q6 12 1 25', '#FFC800', 3.5),
+  waving: EARS + LEFT_ARM + BODY + FACE + drawOpenEyes() + WAVE_LINES,
   thinking:
     BODY +
     HEAD +
     drawOpenEyes(2, -5) +
     drawLine('M110 64q11-7 23-1', SHADE, 4) +
     drawLine('M158 16q1-10 11-10t10 9q0 6-10 11v4M169 39v0.1', '#FF9F43', 6),
-  celebrating: BODY + LEFT_ARM + RIGHT_ARM + HEAD + HAPPY_EYES + GRADUATION_CAP + CONFETTI,
+  celebrating: EARS + LEFT_ARM + RIGHT_ARM + BODY + FACE + HAPPY_EYES + GRADUATION_CAP + CONFETTI,
   sleeping:
     BODY + HEAD + CLOSED_EYES + drawLine('M146 26h12l-12 13h12M168 7h17l-17 19h17', '#49C0F8', 4),
   listening: BODY + HEAD + HAPPY_EYES + HEADPHONES,

@@ -15,7 +15,11 @@ it('uppercases Turkish text with a dotted İ', () => {
 it('formats numbers and percentages in the Turkish way', () => {
   const { formatNumber, formatPercent } = getFormatters('tr');
 
-  expect([formatNumber(86.437), formatNumber(1500), formatPercent(0.86)]).toEqual(['86,437', '1.500', '%86']);
+  expect([formatNumber(86.437), formatNumber(1500), formatPercent(0.86)]).toEqual([
+    '86,437',
+    '1.500',
+    '%86',
+  ]);
 });
 
 it.each([
@@ -37,8 +41,11 @@ it('selects the English singular without Intl.PluralRules, which Hermes lacks', 
   expect(actual).toEqual(['1 day', '2 days']);
 });
 
-it.each(Object.entries(catalogs))('uses the same placeholders in both languages of %s', (_name, { tr, en }) => {
-  for (const [key, message] of Object.entries(tr)) {
-    expect([key, listPlaceholders(en[key])]).toEqual([key, listPlaceholders(message)]);
-  }
-});
+it.each(Object.entries(catalogs))(
+  'uses the same placeholders in both languages of %s',
+  (_name, { tr, en }) => {
+    for (const [key, message] of Object.entries(tr)) {
+      expect([key, listPlaceholders(en[key])]).toEqual([key, listPlaceholders(message)]);
+    }
+  },
+);

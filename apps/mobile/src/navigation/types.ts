@@ -24,6 +24,7 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStack
 
 declare global {
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's
     interface RootParamList extends RootStackParamList {}
   }
 }

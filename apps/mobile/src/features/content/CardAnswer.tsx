@@ -8,6 +8,7 @@ import { Column } from '@/components/Stack';
 import { CardVisual } from '@/features/visuals/CardVisual';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { radius } from '@/theme/tokens';
+import { useIsShortScreen } from '@/utils/useIsShortScreen';
 
 import type { StudyCard } from './studyCards';
 
@@ -18,7 +19,7 @@ export function CardAnswer({ studyCard: { card, accent } }: { studyCard: StudyCa
   const { apiUrl } = useRuntime().services;
   return (
     <Column gap="md">
-      <AppText tone="secondary" isCentered>
+      <AppText variant={useIsShortScreen() ? 'small' : 'body'} tone="secondary" isCentered>
         {card.front}
       </AppText>
       <AppText role="heading" variant={card.back.length > LONG_ANSWER_LENGTH ? 'question' : 'title'} isCentered>

@@ -1,10 +1,10 @@
+import { cards } from '@/database/schema/content';
+import { cardStates } from '@/database/schema/progress';
+import { createRuntime } from '@/runtime/createRuntime';
 import { createTestServices } from '@testing/createTestRuntime';
 import { buildCard, buildContentPage } from '@testing/factories';
 import { rateCardAt } from '@testing/progress';
 
-import { cards } from '@/database/schema/content';
-import { cardStates } from '@/database/schema/progress';
-import { createRuntime } from '@/runtime/createRuntime';
 
 import { downloadContent } from './downloadContent';
 

@@ -15,8 +15,8 @@ import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme/tokens';
 
 import { CardList } from './CardList';
-import { DeckSummary } from './DeckSummary';
 import type { CardStatus } from './cardSummaries';
+import { DeckSummary } from './DeckSummary';
 import { useDeckCards } from './queries';
 
 const STATUSES: CardStatus[] = ['new', 'learning', 'learned'];

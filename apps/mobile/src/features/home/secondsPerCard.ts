@@ -17,4 +17,3 @@ export async function loadSecondsPerCard(db: QueryRunner): Promise<number> {
   if (logs.length < SAMPLE_SIZE) return DEFAULT_SECONDS_PER_CARD;
   return meanBy(logs, (log) => log.elapsedMs) / 1000;
 }
-

@@ -10,8 +10,8 @@ import { Column, Row } from '@/components/Stack';
 import type { Rating } from '@/database/schema/progress';
 import { Flashcard } from '@/features/content/Flashcard';
 import { LEARNING_STEP_MS } from '@/features/scheduling/scheduler';
-import { useFormatters } from '@/i18n/formatters';
 import { usePreferences, useProfile, useUpdatePreferences } from '@/features/settings/useSettings';
+import { useFormatters } from '@/i18n/formatters';
 import { spacing } from '@/theme/tokens';
 
 import { getEasyIntervalDays } from './easyInterval';

@@ -1,8 +1,7 @@
+import { DEFAULT_PROFILE } from '@/features/settings/profile';
 import { createTestRuntime, saveContent } from '@testing/createTestRuntime';
 import { buildCard, buildDeck, buildDeckContent, buildSubject } from '@testing/factories';
 import { parseTime, rateCardAt } from '@testing/progress';
-
-import { DEFAULT_PROFILE } from '@/features/settings/profile';
 
 import { buildReviewQueue, getNextEntry } from './reviewQueue';
 
@@ -43,13 +42,16 @@ it('leaves out new cards when a backlog is cleared', async () => {
   expect((await buildQueue({ newCardLimit: 0 })).upcomingCardIds).toEqual(['card-2']);
 });
 
-it.each([{ subjectId: 'geography' }, { deckId: 'rivers' }])('limits the queue to %j', async (scope) => {
-  await saveContent(runtime, {
-    subjects: [buildSubject({ id: 'geography' })],
-    decks: [buildDeck({ id: 'rivers', subjectId: 'geography' })],
-    cards: [buildCard({ id: 'river', deckId: 'rivers' })],
-  });
-  await rateCardAt(runtime, 'card-2', 'easy', '2027-01-01 12:00');
+it.each([{ subjectId: 'geography' }, { deckId: 'rivers' }])(
+  'limits the queue to %j',
+  async (scope) => {
+    await saveContent(runtime, {
+      subjects: [buildSubject({ id: 'geography' })],
+      decks: [buildDeck({ id: 'rivers', subjectId: 'geography' })],
+      cards: [buildCard({ id: 'river', deckId: 'rivers' })],
+    });
+    await rateCardAt(runtime, 'card-2', 'easy', '2027-01-01 12:00');
 
-  expect((await buildQueue(scope)).upcomingCardIds).toEqual(['river']);
-});
+    expect((await buildQueue(scope)).upcomingCardIds).toEqual(['river']);
+  },
+);

@@ -1,10 +1,10 @@
-import { createTestRuntime, saveContent } from '@testing/createTestRuntime';
-import { buildCard, buildDeckContent } from '@testing/factories';
-import { parseTime, rateCardAt } from '@testing/progress';
 import { sql } from 'drizzle-orm';
 
 import { cardStates, reviewLogs, studySessions } from '@/database/schema/progress';
 import { StudyRecorder } from '@/features/study-time/studyRecorder';
+import { createTestRuntime, saveContent } from '@testing/createTestRuntime';
+import { buildCard, buildDeckContent } from '@testing/factories';
+import { parseTime, rateCardAt } from '@testing/progress';
 
 import { createReviewStore } from './reviewStore';
 
@@ -55,7 +55,9 @@ it('has stored three logs and the study time after the third rating', async () =
   for (const rating of ['easy', 'again', 'easy']) await rateCard(rating);
 
   expect(await selectAll(reviewLogs)).toHaveLength(3);
-  expect(await selectAll(studySessions)).toMatchObject([{ durationSec: 30, cardsSeen: 3, correct: 2 }]);
+  expect(await selectAll(studySessions)).toMatchObject([
+    { durationSec: 30, cardsSeen: 3, correct: 2 },
+  ]);
 });
 
 it('waits when only a learning card remains', async () => {

@@ -5,6 +5,7 @@ import type { QueryRunner } from '@/database/database';
 import type { Rating } from '@/database/schema/progress';
 import { loadStudyCard, type StudyCard } from '@/features/content/studyCards';
 import { LEARNING_STEP_MS } from '@/features/scheduling/scheduler';
+import { storedProfile } from '@/features/settings/profile';
 import type { StudyRecorder } from '@/features/study-time/studyRecorder';
 import { countSessionAnswer } from '@/features/study-time/studySessions';
 import type { Runtime } from '@/runtime/createRuntime';
@@ -72,7 +73,7 @@ async function loadNextStep(
 
 /** Creates the state of one review session. It changes only after the database has. */
 export function createReviewStore(
-  { database, services, settingsStore, deviceId }: Runtime,
+  { database, services, deviceId }: Runtime,
   recorder: StudyRecorder,
   options: ReviewOptions,
 ): ReviewStore {
@@ -94,11 +95,11 @@ export function createReviewStore(
     undoEntry: null,
 
     async startReview() {
-      const { profile } = settingsStore.getState();
       set(
-        await database.read(async (db) =>
-          loadNextStep(db, await buildReviewQueue(db, profile, options, Date.now())),
-        ),
+        await database.read(async (db) => {
+          const profile = await storedProfile.load(db);
+          return loadNextStep(db, await buildReviewQueue(db, profile, options, Date.now()));
+        }),
       );
     },
 

@@ -1,8 +1,7 @@
+import { DEFAULT_PROFILE } from '@/features/settings/profile';
 import { createTestRuntime, saveContent } from '@testing/createTestRuntime';
 import { buildDeck, buildDeckContent } from '@testing/factories';
 import { parseTime, rateCardAt } from '@testing/progress';
-
-import { DEFAULT_PROFILE } from '@/features/settings/profile';
 
 import { countAvailableNewCards, loadStudyOverview } from './studyOverview';
 
@@ -13,7 +12,9 @@ beforeEach(async () => {
 });
 
 function loadOverview(localTime, profile = {}) {
-  return runtime.database.read((db) => loadStudyOverview(db, { ...DEFAULT_PROFILE, ...profile }, parseTime(localTime)));
+  return runtime.database.read((db) =>
+    loadStudyOverview(db, { ...DEFAULT_PROFILE, ...profile }, parseTime(localTime)),
+  );
 }
 
 it('counts a card once against the daily limit, however often it was rated', async () => {
@@ -46,8 +47,14 @@ it('counts a review card as due from the start of its local day', async () => {
 it('counts a learning card as due from its exact time', async () => {
   await rateCardAt(runtime, 'card-0', 'again', '2027-01-11 10:00');
 
-  expect(await loadOverview('2027-01-11 10:09')).toMatchObject({ learningCount: 0, waitingCount: 1 });
-  expect(await loadOverview('2027-01-11 10:10')).toMatchObject({ learningCount: 1, waitingCount: 0 });
+  expect(await loadOverview('2027-01-11 10:09')).toMatchObject({
+    learningCount: 0,
+    waitingCount: 1,
+  });
+  expect(await loadOverview('2027-01-11 10:10')).toMatchObject({
+    learningCount: 1,
+    waitingCount: 0,
+  });
 });
 
 it('keeps the due cards of a paused deck and withholds its new ones', async () => {

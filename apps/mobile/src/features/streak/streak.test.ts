@@ -1,8 +1,7 @@
-import { createTestRuntime } from '@testing/createTestRuntime';
-import { parseTime } from '@testing/progress';
-
 import { StudyRecorder } from '@/features/study-time/studyRecorder';
 import { loadDailyStudySeconds } from '@/features/study-time/studySessions';
+import { createTestRuntime } from '@testing/createTestRuntime';
+import { parseTime } from '@testing/progress';
 
 import { calculateStreak } from './streak';
 
@@ -24,7 +23,8 @@ async function loadStreak(localTime) {
 }
 
 async function recordWeek() {
-  for (let day = 4; day <= 10; day += 1) await recordStudy(`2027-01-${String(day).padStart(2, '0')} 20:00`, 5);
+  for (let day = 4; day <= 10; day += 1)
+    await recordStudy(`2027-01-${String(day).padStart(2, '0')} 20:00`, 5);
 }
 
 it('counts local calendar days, not 24-hour periods', async () => {

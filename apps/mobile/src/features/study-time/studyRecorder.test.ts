@@ -23,13 +23,18 @@ it('splits a session at local midnight', async () => {
 });
 
 it('leaves out the time between a pause and a resume', async () => {
-  const actual = await recordIntervals(['2027-01-11 10:00', '2027-01-11 10:01'], ['2027-01-11 10:05', '2027-01-11 10:06']);
+  const actual = await recordIntervals(
+    ['2027-01-11 10:00', '2027-01-11 10:01'],
+    ['2027-01-11 10:05', '2027-01-11 10:06'],
+  );
 
   expect(actual).toEqual({ '2027-01-11': 120 });
 });
 
 it('counts at most 10 minutes when the clock jumps ahead', async () => {
-  expect(await recordIntervals(['2027-01-11 10:00', '2028-01-11 10:00'])).toEqual({ '2027-01-11': 600 });
+  expect(await recordIntervals(['2027-01-11 10:00', '2028-01-11 10:00'])).toEqual({
+    '2027-01-11': 600,
+  });
 });
 
 it('counts nothing when the clock goes back', async () => {

@@ -14,7 +14,9 @@ export function SentenceView(props: VisualProps<'sentence'>): ReactElement {
   return (
     <Row align="flex-start" justify="center" style={styles.sentence}>
       {props.visual.parts.flatMap(({ text, label }, index) => {
-        const accent = getEntryAccent(props, text);
+        const isEveryLabelHighlighted = props.visual.highlight.length === 0;
+        const accent =
+          label !== null && isEveryLabelHighlighted ? props.accent : getEntryAccent(props, text);
         if (label === null && !accent) {
           // One element per word lets plain text wrap around the annotated parts.
           return text

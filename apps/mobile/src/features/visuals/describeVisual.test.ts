@@ -8,7 +8,10 @@ it('lists the entries of a visual and marks the highlighted one', () => {
     { date: '1071', label: 'Malazgirt' },
   ];
 
-  const actual = describeVisual({ kind: 'timeline', caption: null, highlight: ['Malazgirt'], events }, i18n.getFixedT('tr'));
+  const actual = describeVisual(
+    { kind: 'timeline', caption: null, highlight: ['Malazgirt'], events },
+    i18n.getFixedT('tr'),
+  );
 
   expect(actual).toBe('Zaman çizelgesi. Dandanakan: 1040; Malazgirt: 1071 (vurgulu)');
 });

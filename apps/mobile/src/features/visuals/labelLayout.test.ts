@@ -11,7 +11,13 @@ it('keeps a label inside the bounds when its anchor is in a corner', () => {
 it('separates the labels of one position', () => {
   const anchor = { x: 150, y: 80 };
 
-  const [first, second] = placeLabels([{ text: 'Kayseri', anchor }, { text: 'Erciyes', anchor }], BOUNDS);
+  const [first, second] = placeLabels(
+    [
+      { text: 'Kayseri', anchor },
+      { text: 'Erciyes', anchor },
+    ],
+    BOUNDS,
+  );
 
   expect(Math.abs(first.y - second.y)).toBeGreaterThanOrEqual(first.height);
 });
