@@ -241,13 +241,13 @@ cards:
     trueStatement: Medreseler 1924’te kapatıldı.
     falseStatement: Medreseler 1933’te kapatıldı.
     visual: { kind: steps, steps: [Tevhid-i Tedrisat kabul edildi, Okullar tek bakanlığa bağlandı, Medreseler kapatıldı], highlight: [Medreseler kapatıldı] }
-  - id: g9whqjn9
-    front: “Devletin dini İslam’dır.” hükmü anayasadan hangi yıl çıkarıldı?
-    back: 1928
-    explanation: Aynı değişiklikle yemin metinleri de laikleştirildi; laiklik sözcüğü ise 1937’de eklendi.
-    trueStatement: Devletin diniyle ilgili hüküm 1928’de anayasadan çıkarıldı.
-    falseStatement: Devletin diniyle ilgili hüküm 1924’te anayasadan çıkarıldı.
-    visual: { shared: political, highlight: [Devlet dini hükmü çıkarıldı] }
+  - id: pc195e1y
+    front: 1928’deki laikleşme adımıyla milletvekili andındaki “vallahi” sözünün yerini hangi ifade aldı?
+    back: “Namusum üzerine söz veririm.”
+    explanation: Devletin dinini belirten hüküm de aynı değişiklikle anayasadan çıkarıldı.
+    trueStatement: Milletvekili andındaki dinî ifade 1928’de kaldırıldı.
+    falseStatement: Milletvekili andındaki dinî ifade 1924’te kaldırıldı.
+    visual: { kind: table, headers: [Yıl, Anttaki ifade], rows: [[1924, Vallahi], [1928, Namusum üzerine söz veririm]], highlight: [1928] }
   - id: nat8pypi
     front: 1926 tarihli Türk Medeni Kanunu hangi ülkenin kanunundan uyarlandı?
     back: İsviçre

@@ -82,13 +82,13 @@ cards:
     trueStatement: I. TBMM, güçler birliği ilkesiyle çalıştı.
     falseStatement: I. TBMM, güçler ayrılığı ilkesiyle çalıştı.
     visual: { shared: traits, highlight: [Güçler birliği] }
-  - id: dbm3c7f2
-    front: I. TBMM’de bakanların milletvekillerince tek tek seçilmesine dayanan hükûmet sistemi hangisidir?
-    back: Meclis hükûmeti sistemi
-    explanation: Ayrı bir devlet başkanı yoktu; Meclis başkanı vekiller heyetinin de doğal başkanıydı.
-    trueStatement: I. TBMM’de meclis hükûmeti sistemi uygulandı.
-    falseStatement: I. TBMM’de başkanlık hükûmeti sistemi uygulandı.
-    visual: { shared: traits, highlight: [Meclis hükûmeti] }
+  - id: smk7fzjc
+    front: I. TBMM’nin meclis hükûmeti sisteminde bakanlar kurulunun doğal başkanı hangi makamın sahibiydi?
+    back: Meclis başkanı
+    explanation: Ayrı bir devlet başkanı yoktu; bakanları da milletvekilleri tek tek seçiyordu.
+    trueStatement: I. TBMM’de Meclis başkanı, hükûmetin de doğal başkanıydı.
+    falseStatement: I. TBMM’de genelkurmay başkanı, hükûmetin de doğal başkanıydı.
+    visual: { kind: steps, steps: [Meclis başkanını seçer, Bakanları da tek tek seçer, Meclis başkanı kurulun doğal başkanıdır], highlight: [Meclis başkanı kurulun doğal başkanıdır] }
   - id: y6d2gwfc
     front: Yeni bir devlet oluşturması ve anayasa yapması I. TBMM’nin hangi niteliğini gösterir?
     back: Kurucu meclis olduğunu
