@@ -135,9 +135,11 @@
   title: Meşrutiyete Giden Yol
   videoFile: clips/ottoman-constitutionalism.mp4
   posterFile: clips/ottoman-constitutionalism.jpg
+  deckId: ottoman-19th-century
   durationSec: 35
 - id: united-nations
   title: Birleşmiş Milletler
   videoFile: clips/united-nations.mp4
   posterFile: clips/united-nations.jpg
+  deckId: international-organizations
   durationSec: 34
