@@ -129,13 +129,13 @@ cards:
     trueStatement: TCG Anadolu, çok maksatlı bir amfibi hücum gemisidir.
     falseStatement: TCG Anadolu, havadan bağımsız tahrikli bir denizaltıdır.
     visual: { shared: national-projects, highlight: [TCG Anadolu] }
-  - id: sox1s3wk
-    front: Türkiye’nin elektrikli otomobili Togg’un 2022’de açılan fabrikası Bursa’nın hangi ilçesindedir?
-    back: Gemlik
-    explanation: Tesis 29 Ekim’de açıldı. İlk model T10X’in teslimatı 2023’te başladı.
-    trueStatement: Togg’un fabrikası Gemlik’tedir.
-    falseStatement: Togg’un fabrikası İnegöl’dedir.
-    visual: { kind: map, provinces: [Bursa], markers: [{ label: Gemlik, lat: 40.41, lon: 29.13 }] }
+  - id: jz9ohc36
+    front: 2021’de fırlatılan ve evreni kızılötesi ışıkta gözleyen, altın kaplı aynalı uzay teleskobu hangisidir?
+    back: James Webb Uzay Teleskobu
+    explanation: NASA, Avrupa ve Kanada uzay ajanslarının ortak projesidir. Dünya’dan yaklaşık 1,5 milyon km uzakta çalışır.
+    trueStatement: James Webb Uzay Teleskobu 2021’de fırlatıldı.
+    falseStatement: Hubble Uzay Teleskobu 2021’de fırlatıldı.
+    visual: { kind: timeline, events: [{ date: '1990', label: Hubble }, { date: '2009', label: Kepler }, { date: '2021', label: James Webb }], highlight: [James Webb], caption: Uzay teleskoplarının fırlatılışı }
   - id: anzirwuj
     front: 2023’te fırlatılan, Türkiye’nin metre altı çözünürlüklü ilk yerli gözlem uydusu hangisidir?
     back: İMECE
