@@ -100,7 +100,7 @@ cards:
   - id: o0s3uhh4
     front: Anadolu Selçukluları 1230’daki Yassıçemen Savaşı’nda hangi devleti yendi?
     back: Harzemşahlar
-    explanation: Aradaki tampon devlet çökünce Selçuklular Moğollarla komşu oldu.
+    explanation: Eyyubilerle ittifak yapılarak kazanıldı; aradaki tampon devlet çökünce Selçuklular Moğollarla komşu oldu.
     trueStatement: Selçuklular Yassıçemen’de Harzemşahları yendi.
     falseStatement: Selçuklular Yassıçemen’de Eyyubileri yendi.
     visual: { kind: steps, steps: [Harzemşahlar Ahlat’ı alır, Yassıçemen’de Selçuklulara yenilirler, Tampon devlet ortadan kalkar, Selçuklular Moğollarla komşu olur], highlight: [Yassıçemen’de Selçuklulara yenilirler] }
@@ -501,7 +501,7 @@ cards:
     back: Hacı Bektaş Veli
     explanation: Dört kapı kırk makam öğretisiyle bilinir; sonradan Yeniçeri Ocağı’nın piri sayıldı.
     trueStatement: Makalat, Hacı Bektaş Veli’ye ait kabul edilir.
-    falseStatement: Makalat, Mevlana Celaleddin’e ait kabul edilir.
+    falseStatement: Makalat, tarihçi İbn Bibi’ye ait kabul edilir.
     visual: { shared: thinkers, highlight: [Hacı Bektaş Veli] }
   - id: z8djom18
     front: Türkçenin ihmal edilmesinden yakındığı Garipname’yi yazan Kırşehirli şair kimdir?
@@ -548,7 +548,7 @@ cards:
   - id: qdxkxhxm
     front: Kırşehir’de bulunan ve gök bilimi çalışmalarıyla anılan Selçuklu medresesi hangisidir?
     back: Cacabey Medresesi
-    explanation: 1272 tarihli yapının açık kubbesinin gökyüzü gözleminde kullanıldığı kabul edilir.
+    explanation: 1272 tarihli yapının kubbesindeki açıklığın gökyüzü gözleminde kullanıldığı rivayet edilir.
     trueStatement: Kırşehir’deki Cacabey Medresesi astronomiyle anılır.
     falseStatement: Kırşehir’deki Yakutiye Medresesi astronomiyle anılır.
     visual: { kind: table, headers: [Medrese, Şehir], rows: [[Cacabey, Kırşehir], [Yakutiye, Erzurum], [Hunat Hatun, Kayseri], [Sırçalı, Konya]], highlight: [Cacabey] }
@@ -574,9 +574,9 @@ cards:
     falseStatement: Trabzon Rum İmparatorluğu I. Haçlı Seferi sırasında kuruldu.
     visual: { kind: map, provinces: [Trabzon], markers: [{ label: İznik Rum Devleti, lat: 40.43, lon: 29.72 }], caption: 1204’te Anadolu’da kurulan iki Rum devleti }
   - id: f66n7u44
-    front: Anadolu ve Rumeli’deki gazaları destanlaştıran Saltukname hangi kahramanı anlatır?
+    front: Anadolu ve Rumeli’deki gazaları Cem Sultan’ın isteğiyle derlenip destanlaştırılan XIII. yüzyıl dervişi kimdir?
     back: Sarı Saltuk
-    explanation: XIII. yüzyılda Dobruca’ya geçen bu derviş, Balkanlarda İslamiyet’in yayılmasıyla anılır.
+    explanation: Dobruca’ya geçen bu derviş Balkanlarda İslamiyet’in yayılmasıyla anılır; menkıbeleri Saltukname’de toplanmıştır.
     trueStatement: Saltukname, Sarı Saltuk’un gazalarını anlatır.
     falseStatement: Saltukname, Satuk Buğra Han’ın gazalarını anlatır.
     visual: { shared: epics, highlight: [Saltukname] }
