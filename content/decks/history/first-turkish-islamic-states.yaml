@@ -201,7 +201,7 @@ cards:
   - id: g16du8d6
     front: Hindistan’a 17 sefer düzenleyerek İslamiyet’in bölgede yayılmasını sağlayan hükümdar kimdir?
     back: Gazneli Mahmut
-    explanation: Sultan unvanını kullanan ilk Türk hükümdarı kabul edilir; seferleri kast düzenini de sarstı.
+    explanation: Sultan unvanını kullanan ilk Türk hükümdarı kabul edilir; unvan sikkelerde ise ilk kez Tuğrul Bey adına görülür.
     trueStatement: Gazneli Mahmut Hindistan’a 17 sefer düzenledi.
     falseStatement: Tuğrul Bey Hindistan’a 17 sefer düzenledi.
     visual: { kind: steps, caption: Gazneli hükümdarları (seçme), steps: [Alp Tigin devleti kurar, Sebük Tigin hanedanı başlatır, Mahmut Hindistan’a seferler yapar, Mesut Selçuklulara yenilir], highlight: [Mahmut Hindistan’a seferler yapar] }
@@ -332,7 +332,7 @@ cards:
     falseStatement: Abbasiler Türk askerleri için Kahire şehrini kurdu.
     visual: { kind: steps, steps: [Abbasi ordusunda Türkler çoğalır, Bağdat halkıyla gerginlik çıkar, Samarra kurulur], highlight: [Samarra kurulur] }
   - id: eo38tdyt
-    front: Abbasilerin Bizans sınırında oluşturup Türk askerlerini yerleştirdiği savunma şehirlerine ne denir?
+    front: Abbasilerin Bizans sınırında Türk askerlerini yerleştirdiği, adı “koruyanlar” anlamına gelen savunma şehirlerine ne denir?
     back: Avasım
     explanation: Sınır boyundaki bu garnizonlar, Türklerin Anadolu’yu Selçuklulardan önce tanımasını sağladı.
     trueStatement: Abbasilerin Bizans sınırındaki savunma şehirlerine avasım denirdi.
@@ -367,11 +367,11 @@ cards:
     falseStatement: Karahanlı kervansaraylarına kümbet denirdi.
     visual: { kind: table, headers: [Yapı, İşlevi], rows: [[Ribat, Konaklama], [Bimaristan, Tedavi], [Medrese, Eğitim], [Kümbet, Anıt mezar]], highlight: [Ribat] }
   - id: he0zjrf2
-    front: Semerkant Medresesi’nde öğrencilere burs vererek bu uygulamaya öncülük eden Türk devleti hangisidir?
+    front: Vakıf gelirleriyle işleyen Semerkant Medresesi’ni 1066’da hangi Türk devleti kurdu?
     back: Karahanlılar
-    explanation: Tamgaç Buğra Han’ın kurduğu medresenin giderleri vakıf gelirleriyle karşılanırdı.
-    trueStatement: Burslu öğrencilik Karahanlıların Semerkant Medresesi’nde uygulandı.
-    falseStatement: Burslu öğrencilik İhşidilerin Semerkant Medresesi’nde uygulandı.
+    explanation: Tamgaç Buğra Han İbrahim yaptırdı; ders kitapları burslu öğrenciliğin ilk örneğini bu medreseye bağlar.
+    trueStatement: Semerkant Medresesi 1066’da Karahanlılar döneminde kuruldu.
+    falseStatement: Semerkant Medresesi 1066’da Gazneliler döneminde kuruldu.
     visual: { kind: steps, caption: Karahanlılarda eğitimin finansmanı, steps: [Hükümdar vakıf kurar, Vakıf geliri medreseye aktarılır, Hocaya maaş ve öğrenciye burs ödenir], highlight: [Hocaya maaş ve öğrenciye burs ödenir] }
   - id: no6g88xi
     front: Samanilerden ayrılarak bugünkü Afganistan’da Gazneli Devleti’nin temelini atan komutan kimdir?
