@@ -111,9 +111,9 @@ cards:
     falseStatement: Sancaktan gelerek tahta çıkan son padişah IV. Mehmet’tir.
     visual: { kind: comparison, columns: [{ title: III. Mehmet, items: [1595-1603, Sancağa çıkan son padişah] }, { title: I. Ahmet, items: [1603-1617, Sarayda yetişti] }], highlight: [III. Mehmet] }
   - id: dp7dsyzd
-    front: Yeniçeri Ocağı’nı kaldırmayı düşündüğü için 1622’de isyancılarca öldürülen padişah kimdir?
+    front: Yeniçeri Ocağı’nı kaldırmayı tasarladığı kabul edilen ve 1622’de isyancılarca öldürülen padişah kimdir?
     back: II. Osman (Genç Osman)
-    explanation: Anadolu ve Suriye’den yeni bir ordu kurmak istiyordu; ölümü ocağın gücünü gösterdi.
+    explanation: Anadolu ve Suriye’den yeni bir ordu kuracağı söylentisi isyanı başlattı; ölümü ocağın gücünü gösterdi.
     trueStatement: II. Osman yeniçeri isyanı sonucunda öldürüldü.
     falseStatement: I. Ahmet yeniçeri isyanı sonucunda öldürüldü.
     visual: { shared: reformers, highlight: [II. Osman] }
@@ -434,7 +434,7 @@ cards:
     visual: { kind: map, caption: Kazak baskınları, markers: [{ label: Sinop (1614), lat: 42.03, lon: 35.15 }, { label: Yeniköy (1624), lat: 41.12, lon: 29.07 }] }
   - id: i4sbj4ky
     front: Devlet adamlarının sorunları ve çözüm önerilerini padişaha sunduğu raporlara ne denir?
-    back: Layiha
+    back: Layiha (risale)
     explanation: Bu raporlar, yöneticilerin bozulmanın farkında olduğunu ve çare aradığını gösterir.
     trueStatement: Padişaha sunulan ıslahat raporlarına layiha denirdi.
     falseStatement: Padişaha sunulan ıslahat raporlarına berat denirdi.
