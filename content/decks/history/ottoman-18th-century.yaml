@@ -103,7 +103,7 @@ cards:
   - id: csubwpvc
     front: Kırım hangi antlaşmayla Osmanlı’dan ayrılarak bağımsız sayıldı?
     back: Küçük Kaynarca Antlaşması (1774)
-    explanation: Halkı Türk ve Müslüman olan bir toprak ilk kez elden çıktı; Rus ilhakının yolu açıldı.
+    explanation: Halkı Türk ve Müslüman olan bir toprağın ilk kaybı sayılır; Rus ilhakının yolunu açtı.
     trueStatement: Kırım, Küçük Kaynarca Antlaşması’yla bağımsız sayıldı.
     falseStatement: Kırım, Pasarofça Antlaşması’yla bağımsız sayıldı.
     visual: { shared: crimea, highlight: [Kırım bağımsız sayılır] }
@@ -115,7 +115,7 @@ cards:
     falseStatement: 1774’ten sonra Kırım siyasi bakımdan Osmanlı sadrazamına bağlı kaldı.
     visual: { kind: comparison, caption: 1774’te Kırım’ın durumu, columns: [{ title: Siyasi bağ, items: [Koptu, Hanlık bağımsız] }, { title: Dinî bağ, items: [Sürdü, Halifeye bağlı] }], highlight: [Dinî bağ] }
   - id: xpl46djs
-    front: Osmanlı Devleti ilk kez hangi devlete savaş tazminatı ödedi?
+    front: Osmanlı Devleti’nin ilk savaş tazminatını hangi devlete ödediği kabul edilir?
     back: Rusya
     explanation: 1774’te kabul edilen ödeme, savaşla zaten sarsılmış olan maliyeyi yeni kaynak aramaya itti.
     trueStatement: Osmanlı ilk savaş tazminatını 1774’te Rusya’ya ödemeyi kabul etti.
@@ -220,7 +220,7 @@ cards:
     falseStatement: Batı tarzı ilk askerî ıslahatlar IV. Murat döneminde yapıldı.
     visual: { shared: sultans, highlight: [I. Mahmut] }
   - id: tyrnh8eo
-    front: Müslüman olup Ahmet adını alan ve Humbaracı Ocağı’nı düzenleyen Fransız subay kimdir?
+    front: Müslüman olup Ahmet adını alan ve Humbaracı Ocağı’nı düzenleyen Fransız subayın asıl adı nedir?
     back: Kont de Bonneval
     explanation: Humbaracı Ahmet Paşa diye bilinir; ocağı Avrupa usulü eğitime bağladı.
     trueStatement: Humbaracı Ahmet Paşa’nın asıl adı Kont de Bonneval’dir.
@@ -465,9 +465,9 @@ cards:
     falseStatement: Dolmabahçe Sarayı Lale Devri’nde yapıldı.
     visual: { kind: timeline, events: [{ date: 1719, label: III. Ahmet Kütüphanesi }, { date: 1722, label: Sadabad Sarayı }, { date: 1728-1729, label: III. Ahmet Çeşmesi }], highlight: [Sadabad Sarayı] }
   - id: pt5bilsq
-    front: I. Mahmut döneminde matbaanın ihtiyacını karşılamak için kâğıt fabrikası nerede kuruldu?
+    front: XVIII. yüzyılda matbaanın ihtiyacını karşılamak için kâğıt fabrikası nerede kuruldu?
     back: Yalova
-    explanation: Müteferrika’nın girişimiyle Lehistan’dan ustalar getirildi; amaç ithal kâğıda bağımlılığı azaltmaktı.
+    explanation: Sıklıkla Lale Devri yenilikleriyle birlikte anılsa da 1740’larda, I. Mahmut döneminde kuruldu; Müteferrika, Lehistan’dan ustalar getirtti.
     trueStatement: XVIII. yüzyılda Yalova’da kâğıt fabrikası kuruldu.
     falseStatement: XVIII. yüzyılda Hereke’de kâğıt fabrikası kuruldu.
     visual: { kind: map, provinces: [Yalova], caption: Yalakabad (Yalova) kâğıt imalathanesi }
