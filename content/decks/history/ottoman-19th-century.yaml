@@ -137,7 +137,7 @@ cards:
   - id: tmf5dqcj
     front: Gayrimüslimlere devlet memuru olma ve bütün okullara girme hakkı tanıyan 1856 belgesi hangisidir?
     back: Islahat Fermanı
-    explanation: Paris Konferansı öncesinde, Avrupa’nın iç işlerine karışmasını önlemek umuduyla ilan edildi.
+    explanation: Paris Konferansı öncesinde, Avrupa devletlerinin müdahalesini önlemek umuduyla ilan edildi.
     trueStatement: Islahat Fermanı özellikle gayrimüslimlerin haklarını genişletti.
     falseStatement: Islahat Fermanı özellikle âyanların haklarını genişletti.
     visual: { kind: comparison, columns: [{ title: Tanzimat (1839), items: [Bütün tebaaya yönelik, Temel güvenceler] }, { title: Islahat (1856), items: [Gayrimüslimlere yönelik, Memurluk ve okul hakkı] }], highlight: [Islahat (1856)] }
@@ -179,7 +179,7 @@ cards:
   - id: hr2ki6b6
     front: Osmanlı’dan ayrılarak bağımsız devlet kuran ilk Balkan topluluğu hangisidir?
     back: Yunanlar (Rumlar)
-    explanation: 1829 Edirne Antlaşması’yla açılan bu yol, öteki Balkan uluslarına örnek oldu.
+    explanation: Ders kitapları bağımsızlığı 1829 Edirne Antlaşması’na bağlar; bu antlaşmayla kabul edilen özerk statü, 1830 Londra Protokolü’yle tam bağımsızlığa dönüştü.
     trueStatement: Osmanlı’dan bağımsızlığını kazanan ilk Balkan ulusu Yunanlardır.
     falseStatement: Osmanlı’dan bağımsızlığını kazanan ilk Balkan ulusu Sırplardır.
     visual: { shared: greece, highlight: [Edirne Antlaşması] }
@@ -758,7 +758,7 @@ cards:
     falseStatement: Robert Kolej 1868’de devlet tarafından açıldı.
     visual: { kind: table, headers: [Okul, Kuran], rows: [[Robert Kolej (1863), Amerikalılar], [Mekteb-i Sultani (1868), Osmanlı Devleti], [Darüşşafaka (1873), Bir hayır cemiyeti]], highlight: [Mekteb-i Sultani (1868)] }
   - id: wa1z2sfr
-    front: Eyalet düzeninin yerine vilayet, sancak, kaza ve köy sıralamasını getiren 1864 düzenlemesi nedir?
+    front: Eyalet düzenini kaldırıp taşrayı vali, mutasarrıf ve kaymakamların yönettiği birimlere ayıran 1864 düzenlemesi nedir?
     back: Vilayet Nizamnamesi
     explanation: İlk olarak Tuna’da uygulandı; Müslüman ve gayrimüslim üyeli yerel meclisler öngördü.
     trueStatement: 1864 Vilayet Nizamnamesi taşra yönetimini yeniden düzenledi.
@@ -807,9 +807,9 @@ cards:
     falseStatement: Darülaceze II. Mahmut döneminde kuruldu.
     visual: { kind: table, headers: [Kurum, Hizmet verdiği], rows: [[Darülaceze, Kimsesiz ve düşkünler], [Darüşşafaka, Yetim öğrenciler], [Hamidiye Etfal, Hasta çocuklar]], highlight: [Darülaceze] }
   - id: t082lz6b
-    front: 1868’de yaralı ve hasta askerlere yardım için temeli atılan, Kızılayın öncülü olan cemiyet hangisidir?
+    front: 1868’de yaralı ve hasta askerlere yardım için kurulan, Kızılayın öncülü olan cemiyet 1877’de hangi adı aldı?
     back: Hilal-i Ahmer Cemiyeti
-    explanation: “Kırmızı hilal” anlamındaki bu adı 1877’de aldı ve 93 Harbi’nde hastaneler kurdu.
+    explanation: Adı “kırmızı hilal” demektir; cemiyet 93 Harbi’nde hastaneler kurdu.
     trueStatement: Kızılayın Osmanlı’daki adı Hilal-i Ahmer’dir.
     falseStatement: Kızılayın Osmanlı’daki adı Himaye-i Etfal’dir.
     visual: { kind: table, headers: [Eski adı, Sonraki adı], rows: [[Hilal-i Ahmer, Kızılay], [Hilal-i Ahdar, Yeşilay], [Himaye-i Etfal, Çocuk Esirgeme Kurumu]], highlight: [Hilal-i Ahmer] }
