@@ -118,7 +118,7 @@ cards:
   - id: e4vo3ylp
     front: Osmanlıların fethettiği yerlerdeki gayrimüslim halkı hoşgörü ve adaletle kazanma siyasetine ne denir?
     back: İstimalet
-    explanation: Sözcük “gönül çelme” demektir; inançlara dokunulmaması ve hafif vergiler direnişi azalttı.
+    explanation: Sözcük “gönül alma, kendine çekme” demektir; inançlara dokunulmaması ve hafif vergiler direnişi azalttı.
     trueStatement: Fethedilen yerlerin halkını hoşgörüyle kazanmaya istimalet denir.
     falseStatement: Fethedilen yerlerin halkını hoşgörüyle kazanmaya müsadere denir.
     visual: { shared: growth, highlight: [İstimalet] }
@@ -132,7 +132,7 @@ cards:
   - id: h1u0kfz9
     front: Osmanlılarla Haçlılar arasındaki ilk savaş olarak hangisi kabul edilir?
     back: Sırpsındığı Savaşı
-    explanation: Edirne’yi geri almak isteyen Balkan ordusu, Hacı İlbey’in gece baskınıyla dağıtıldı.
+    explanation: Geleneksel anlatıya göre Hacı İlbey, Balkan ordusunu 1364’te gece baskınıyla dağıttı. Bazı tarihçiler bunu 1371’deki Çirmen Savaşı ile aynı olay sayar.
     trueStatement: İlk Osmanlı-Haçlı savaşı Sırpsındığı kabul edilir.
     falseStatement: İlk Osmanlı-Haçlı savaşı Niğbolu kabul edilir.
     visual: { shared: balkans, highlight: [Sırpsındığı Savaşı] }
@@ -158,7 +158,7 @@ cards:
     falseStatement: Osmanlı’nın ikinci kurucusu Musa Çelebi sayılır.
     visual: { shared: recovery, highlight: [Çelebi Mehmet birliği sağlar] }
   - id: l0xasmg3
-    front: Balkanların kesin olarak Türk yurdu olmasını sağlayan 1448 tarihli savaş hangisidir?
+    front: Balkanlardaki Türk egemenliğini kesinleştirdiği kabul edilen 1448 tarihli savaş hangisidir?
     back: II. Kosova Savaşı
     explanation: Haçlıların Türkleri Balkanlardan atma umudu bitti; sonuçlarıyla Miryokefalon’a benzetilir.
     trueStatement: Balkanlardaki Türk egemenliği II. Kosova Savaşı’yla kesinleşti.
@@ -249,7 +249,7 @@ cards:
     falseStatement: İlk Osmanlı kadısı Molla Gürani’dir.
     visual: { kind: map, provinces: [Eskişehir], markers: [{ label: Karacahisar, lat: 39.74, lon: 30.46 }] }
   - id: zb3ddkz4
-    front: Osman Bey, kızıyla evlendiği hangi şeyh sayesinde Ahilerin desteğini kazandı?
+    front: Geleneksel anlatıya göre Osman Bey, kızıyla evlendiği hangi şeyh sayesinde Ahilerin desteğini kazandı?
     back: Şeyh Edebali
     explanation: Bu bağ, genç beyliğe esnafın ve dervişlerin gözünde saygınlık sağladı.
     trueStatement: Osman Bey Şeyh Edebali’nin kızıyla evlendi.
@@ -284,11 +284,11 @@ cards:
     falseStatement: Pençik sistemi Türkmen köylülerinden asker yetiştirmeye dayanır.
     visual: { kind: barChart, unit: esir, caption: Pençik kuralına göre her beş esirin paylaşımı, bars: [{ label: Devletin payı, value: 1 }, { label: Gazilerin payı, value: 4 }], highlight: [Devletin payı] }
   - id: oab79isi
-    front: I. Murat, “Ülke hanedanın ortak malıdır” anlayışının yerine hangi ilkeyi getirdi?
+    front: I. Murat’ın, “Ülke hanedanın ortak malıdır” anlayışının yerine hangi ilkeyi getirdiği kabul edilir?
     back: Ülke padişahın ve oğullarınındır
     explanation: Tahta aday olabileceklerin sayısı azaltılarak merkezî otorite güçlendirildi.
-    trueStatement: I. Murat taht hakkını padişah ve oğullarıyla sınırladı.
-    falseStatement: I. Murat taht hakkını hanedanın en yaşlı üyesine verdi.
+    trueStatement: I. Murat’ın taht hakkını padişah ve oğullarıyla sınırladığı kabul edilir.
+    falseStatement: I. Murat’ın taht hakkını hanedanın en yaşlı üyesine verdiği kabul edilir.
     visual: { kind: comparison, columns: [{ title: Eski anlayış, items: [Bütün hanedan erkekleri aday] }, { title: I. Murat’tan sonra, items: [Yalnız padişahın oğulları aday] }], highlight: [I. Murat’tan sonra] }
   - id: rl50jekc
     front: Osmanlı Devleti’nde kurulan ilk beylerbeylik hangisidir?
@@ -459,14 +459,14 @@ cards:
     falseStatement: Balkanların tek bir krallıkta birleşmesi Osmanlı fetihlerini kolaylaştırdı.
     visual: { kind: hierarchy, root: XIV. yüzyılda Balkan güçleri, children: [{ label: Bizans }, { label: Sırplar }, { label: Bulgarlar }, { label: Bosna }, { label: Eflak }, { label: Arnavut beyleri }] }
   - id: xtlpzmqr
-    front: “Hüdavendigâr” unvanıyla anılan Osmanlı padişahı kimdir?
+    front: Adı “Hüdavendigâr” unvanıyla özdeşleşen Osmanlı padişahı kimdir?
     back: I. Murat
     explanation: Farsça kökenli unvan “hükümdar, efendi” demektir; Bursa sancağı da bu adla anılmıştır.
-    trueStatement: I. Murat Hüdavendigâr unvanıyla anılır.
-    falseStatement: I. Mehmet Hüdavendigâr unvanıyla anılır.
+    trueStatement: Hüdavendigâr unvanıyla özdeşleşen padişah I. Murat’tır.
+    falseStatement: Hüdavendigâr unvanıyla özdeşleşen padişah I. Mehmet’tir.
     visual: { shared: titles, highlight: [I. Murat] }
   - id: d5a09fua
-    front: Mısır’daki Abbasi halifesinin Yıldırım Bayezid için kullandığı, “Anadolu ülkesinin sultanı” anlamındaki unvan nedir?
+    front: Mısır’daki Abbasi halifesinin Yıldırım Bayezid’e verdiği kabul edilen, “Anadolu ülkesinin sultanı” anlamındaki unvan nedir?
     back: Sultan-ı İklim-i Rum
     explanation: Haçlılara karşı kazandığı başarıyla anılan bu unvan, İslam dünyasındaki saygınlığını artırdı.
     trueStatement: Yıldırım Bayezid Sultan-ı İklim-i Rum unvanıyla anıldı.
