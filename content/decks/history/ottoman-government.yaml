@@ -501,7 +501,7 @@ cards:
     falseStatement: Geçitlerin ve yolların güvenliğini mültezimler sağlardı.
     visual: { shared: provincialArmy, highlight: [Derbentçi] }
   - id: my764mdj
-    front: Daha çok kıyı bölgelerinden toplanan Osmanlı deniz askerlerine ne ad verilir?
+    front: Osmanlı donanmasında azapların yanında görev yapan ve daha çok kıyı bölgelerinden toplanan deniz askerlerine ne ad verilir?
     back: Levent
     explanation: Gemilerde savaşçı olarak görev yaparlardı; gemi kaptanlarına ise reis denirdi.
     trueStatement: Osmanlı deniz askerlerine levent denirdi.
@@ -607,8 +607,8 @@ cards:
     visual: { shared: stateLand, highlight: [Ocaklık] }
   - id: sp3v7tby
     front: Geliri, sınırı korumaları karşılığında yerel beylere ve aşiretlere bırakılan topraklara ne denir?
-    back: Yurtluk
-    explanation: Merkezden uzak bölgelerde savunma, yerel güçlerin bağlılığı kazanılarak sağlanırdı.
+    back: Yurtluk (yurtluk-ocaklık)
+    explanation: Doğu sınırında aile içinde devredilenlerine yurtluk-ocaklık denirdi. Ders kitapları “ocaklık” adını tek başına, kale ve tersane giderlerine ayrılan topraklar için kullanır.
     trueStatement: Sınırı koruyanlara bırakılan topraklara yurtluk denirdi.
     falseStatement: Sınırı koruyanlara bırakılan topraklara metruk denirdi.
     visual: { shared: stateLand, highlight: [Yurtluk] }
@@ -683,7 +683,7 @@ cards:
     falseStatement: Valilerin topladığı ücretli tüfekli askerlere cebelü denirdi.
     visual: { kind: steps, steps: [Ateşli silahlar önem kazanır, Atlı sipahi yetersiz kalır, Ücretli sekban ve sarıca toplanır, Hazinenin nakit ihtiyacı artar], highlight: [Ücretli sekban ve sarıca toplanır] }
   - id: jbt7yqf8
-    front: Yeniçeri Ocağı’na kural dışı asker alımı ilk kez hangi padişah döneminde yaygınlaştı?
+    front: Yeniçeri Ocağı’na kural dışı asker alımının hangi padişah döneminde başladığı kabul edilir?
     back: III. Murat
     explanation: Devşirme dışından alımlar mevcudu şişirdi; disiplin bozuldu ve maaş yükü arttı.
     trueStatement: Ocağa kural dışı asker alımı III. Murat döneminde yaygınlaştı.
