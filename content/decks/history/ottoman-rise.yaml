@@ -116,7 +116,7 @@ cards:
     back: Bizans’ın yeniden kurulmasını önlemek
     explanation: İki yerde de Bizans hanedanlarından gelen ve tahtta hak iddia edebilecek yöneticiler vardı.
     trueStatement: Mora ve Trabzon’un fethi Bizans’ı diriltme umutlarını bitirdi.
-    falseStatement: Eflak ve Boğdan’ın fethi Bizans hanedanlarının son devletlerini yıktı.
+    falseStatement: Eflak ve Boğdan’ın fethi Bizans’ı diriltme umutlarını bitirdi.
     visual: { shared: mehmed, highlight: [Mora’nın fethi, Trabzon’un fethi] }
   - id: a86apf5c
     front: Fatih, Karadeniz kıyısındaki Amasra’yı hangi devletten aldı?
@@ -226,7 +226,7 @@ cards:
   - id: m68ms2s0
     front: Halifeliğin hangi seferin sonucunda Osmanlılara geçtiği kabul edilir?
     back: Mısır Seferi
-    explanation: Kutsal emanetler İstanbul’a getirildi; Osmanlı, Sünni İslam dünyasının önderi oldu.
+    explanation: Kutsal emanetler İstanbul’a getirildi ve Osmanlı, Sünni dünyanın önderi oldu. Resmî bir devir töreni anlatısı ise sonraki yüzyılların kaynaklarına dayanır.
     trueStatement: Halifeliğin Mısır Seferi’yle Osmanlılara geçtiği kabul edilir.
     falseStatement: Halifeliğin Irakeyn Seferi’yle Osmanlılara geçtiği kabul edilir.
     visual: { kind: hierarchy, root: Mısır Seferi’nin sonuçları, children: [{ label: Dinî, detail: Halifelik ve kutsal emanetler }, { label: Siyasi, detail: Memlüklerin yıkılması }, { label: Ekonomik, detail: Hazinenin dolması }], highlight: [Dinî] }
@@ -273,23 +273,23 @@ cards:
     falseStatement: Viyana ilk kez Yavuz döneminde kuşatıldı.
     visual: { shared: west, highlight: [I. Viyana Kuşatması] }
   - id: hoceirsh
-    front: Avusturya arşidükünü protokolde Osmanlı sadrazamına denk sayan antlaşma hangisidir?
+    front: Avusturya arşidükünü protokolde Osmanlı sadrazamına denk saydığı kabul edilen antlaşma hangisidir?
     back: 1533 İstanbul (İbrahim Paşa) Antlaşması
     explanation: Osmanlı böylece Avusturya’ya siyasi üstünlüğünü kabul ettirdi; bu durum 1606’ya kadar sürdü.
-    trueStatement: 1533 İstanbul Antlaşması’yla Avusturya arşidükü sadrazama denk sayıldı.
-    falseStatement: 1533 İstanbul Antlaşması’yla Avusturya arşidükü padişaha denk sayıldı.
+    trueStatement: Avusturya arşidükünün 1533 İstanbul Antlaşması’yla sadrazama denk sayıldığı kabul edilir.
+    falseStatement: Avusturya arşidükünün 1533 İstanbul Antlaşması’yla padişaha denk sayıldığı kabul edilir.
     visual: { shared: west, highlight: [İstanbul Antlaşması] }
   - id: o0jdhs65
-    front: Kanuni, Şarlken’e karşı Avrupa’yı bölmek için hangi devletle ittifak kurup ona ayrıcalıklar tanıdı?
+    front: Kanuni, Şarlken’e karşı Avrupa’yı bölmek için hangi devletle ittifak kurdu?
     back: Fransa
-    explanation: Yakınlaşma, Şarlken’e esir düşen I. Fransuva için yardım istenmesiyle başladı.
+    explanation: Yakınlaşma, esir düşen I. Fransuva için yardım istenmesiyle başladı. Ders kitapları Fransız kapitülasyonlarını 1535’e (1536) dayandırır; bu metnin onaylanıp onaylanmadığı tartışmalıdır.
     trueStatement: Kanuni, Habsburglara karşı Fransa’yı destekledi.
     falseStatement: Kanuni, Fransa’ya karşı Habsburgları destekledi.
     visual: { kind: comparison, caption: Fransa ile yakınlaşmanın amaçları, columns: [{ title: Siyasi, items: [Hristiyan birliğini bölmek, Şarlken’i yalnız bırakmak] }, { title: Ekonomik, items: [Akdeniz ticaretini canlandırmak] }], highlight: [Siyasi] }
   - id: iv0fn0nz
     front: Barbaros’un 1538’de Haçlı donanmasını yenerek Akdeniz’de Osmanlı üstünlüğünü sağladığı savaş hangisidir?
     back: Preveze Deniz Savaşı
-    explanation: Andrea Doria’nın yenildiği 27 Eylül, Deniz Kuvvetleri Günü olarak kutlanır.
+    explanation: Haçlı donanmasını Andrea Doria yönetiyordu; zaferin anısına 27 Eylül, Deniz Kuvvetleri Günü olarak kutlanır.
     trueStatement: Barbaros, Andrea Doria’yı Preveze’de yendi.
     falseStatement: Barbaros, Andrea Doria’yı İnebahtı’da yendi.
     visual: { shared: seas, highlight: [Preveze Deniz Savaşı] }
@@ -532,7 +532,7 @@ cards:
     falseStatement: İstanbul surları grejuva adlı büyük toplarla dövüldü.
     visual: { kind: comparison, caption: 1453’te kullanılan silahlar, columns: [{ title: Osmanlı, items: [Şahi topları, Yürüyen kuleler] }, { title: Bizans, items: [Grejuva (Rum ateşi), Haliç zinciri] }], highlight: [Osmanlı] }
   - id: iu0u3zo0
-    front: Fatih, Roma İmparatorluğu’nun vârisi olduğunu göstermek için hangi unvanı kullandı?
+    front: Fatih, Roma İmparatorluğu’nun vârisi sayıldığını gösteren hangi unvanla anılır?
     back: Kayser-i Rum
     explanation: Han, sultan ve kayser unvanlarıyla Türk, İslam ve Roma egemenlik geleneklerini birleştirdi.
     trueStatement: Kayser-i Rum unvanı Roma mirasına sahip çıkmayı ifade eder.
