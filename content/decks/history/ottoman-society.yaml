@@ -643,11 +643,11 @@ cards:
     falseStatement: Kaplumbağa Terbiyecisi, Şeker Ahmet Paşa’nın tablosudur.
     visual: { kind: hierarchy, root: Osman Hamdi Bey, children: [{ label: Ressam, detail: Kaplumbağa Terbiyecisi }, { label: Müzeci, detail: Müze-i Hümayun }, { label: Arkeolog, detail: Sayda kazıları }], highlight: [Ressam] }
   - id: ny89q1vk
-    front: Ankara’da Bayramiye tarikatını kuran ve II. Murat döneminde etkili olan mutasavvıf kimdir?
+    front: Akşemseddin’in hocası olan, Ankara’da tarikat kuran ve II. Murat döneminde etkili olan mutasavvıf kimdir?
     back: Hacı Bayram Veli
-    explanation: Müritlerini çiftçilik ve zanaatla geçinmeye yöneltti; Türkçe ilahiler söyledi.
-    trueStatement: Bayramiye tarikatı Ankara’da doğdu.
-    falseStatement: Mevleviye tarikatı Ankara’da doğdu.
+    explanation: Kurduğu Bayramiye tarikatının müritlerini çiftçilik ve zanaatla geçinmeye yöneltti; Türkçe ilahiler söyledi.
+    trueStatement: Hacı Bayram Veli tarikatını Ankara’da kurdu.
+    falseStatement: Hacı Bayram Veli tarikatını Konya’da kurdu.
     visual: { kind: map, provinces: [Ankara], caption: Hacı Bayram Veli’nin dergâhının bulunduğu şehir }
   - id: xgwhaqii
     front: Abdülmecit’in Boğaz kıyısında Batı üslubunda yaptırıp 1856’da taşındığı saray hangisidir?
