@@ -181,11 +181,11 @@ cards:
     falseStatement: Yerleşik yaşama geçen ilk Türk devleti Avrupa Hunları kabul edilir.
     visual: { kind: comparison, columns: [{ title: Hunlar ve Göktürkler, items: [Konargöçer yaşam, Çadır, Hayvancılık] }, { title: Uygurlar, items: [Yerleşik yaşam, Saray ve tapınak, Tarım ve ticaret] }], highlight: [Uygurlar] }
   - id: oagi5moq
-    front: Uygurların savaşçılığını zayıflatan, et yemeyi ve savaşmayı yasaklayan din hangisidir?
+    front: Et yemeyi ve savaşmayı hoş görmediği için Uygurların savaşçılığını zayıflattığı kabul edilen din hangisidir?
     back: Maniheizm
     explanation: Bu din yerleşik yaşamı, mimariyi ve yazılı kültürü ise geliştirdi.
-    trueStatement: Maniheizm Uygurların savaşçı özelliklerini zayıflattı.
-    falseStatement: Musevilik Uygurların savaşçı özelliklerini zayıflattı.
+    trueStatement: Maniheizm’in Uygurların savaşçılığını zayıflattığı kabul edilir.
+    falseStatement: Museviliğin Uygurların savaşçılığını zayıflattığı kabul edilir.
     visual: { kind: comparison, caption: Maniheizm’in Uygurlara etkisi, columns: [{ title: Gelişenler, items: [Şehir hayatı, Tarım, Resim ve mimari] }, { title: Gerileyenler, items: [Savaşçılık, Bozkır gelenekleri] }], highlight: [Gerileyenler] }
   - id: lhb33m85
     front: Orhun Yazıtları hangi Türk devleti döneminde dikildi?
@@ -366,8 +366,8 @@ cards:
     front: Mete Han’ın Çin’i yendiği hâlde oraya yerleşmemesi hangi kaygıyla açıklanır?
     back: Türklerin millî benliğini yitirmesi
     explanation: Kalabalık Çin nüfusu içinde erimek yerine Çin’i vergiye bağlamayı seçti.
-    trueStatement: Mete Han, Türklerin asimile olmaması için Çin’e yerleşmedi.
-    falseStatement: Mete Han, toprakları verimsiz olduğu için Çin’e yerleşmedi.
+    trueStatement: Mete Han’ın Çin’e yerleşmemesi asimile olma kaygısıyla açıklanır.
+    falseStatement: Mete Han’ın Çin’e yerleşmemesi toprakların verimsizliğiyle açıklanır.
     visual: { kind: steps, steps: [Mete Çin ordusunu kuşatır, Kalabalık nüfus içinde erime tehlikesi görür, Çin’i vergiye bağlayıp döner], highlight: [Kalabalık nüfus içinde erime tehlikesi görür] }
   - id: habiz2tp
     front: Kardeşi Ho-han-yeh’in Çin himayesine girme önerisini reddederek bağımsızlığı savunan Hun hükümdarı kimdir?
@@ -412,7 +412,7 @@ cards:
     falseStatement: Kavimler Göçü Avrupa’da meşrutiyetin doğmasına ortam hazırladı.
     visual: { kind: steps, steps: [Batı Roma yıkılır, Güvenlik ortadan kalkar, Halk soylulara sığınır, Feodalite doğar], highlight: [Feodalite doğar] }
   - id: p0lzctia
-    front: 552’de Avar egemenliğine son vererek Ötüken’de yeni bir devlet kuran hükümdar kimdir?
+    front: 552’de Avar (Juan-juan) egemenliğine son vererek Ötüken’de yeni bir devlet kuran hükümdar kimdir?
     back: Bumin Kağan
     explanation: İl Kağan unvanını aldı; ülkenin batısını kardeşinin yönetimine bıraktı.
     trueStatement: I. Göktürk Devleti’ni Bumin Kağan kurdu.
@@ -442,9 +442,9 @@ cards:
   - id: jmuwdx4c
     front: 639’da Çin sarayını basma girişimiyle Türk bağımsızlık tutkusunun simgesi olan ayaklanma hangisidir?
     back: Kürşad Ayaklanması
-    explanation: Başarısız olsa da Çin egemenliğindeki Türklerin bağımsızlık isteğini canlı tuttu.
-    trueStatement: Kürşad Ayaklanması Çin egemenliğine karşı çıktı.
-    falseStatement: Kürşad Ayaklanması Avar egemenliğine karşı çıktı.
+    explanation: Başarısız olsa da bağımsızlık isteğini canlı tuttu. Önderi Çin kaynaklarında Jiesheshuai diye geçer; Kürşad adı XX. yüzyılda yaygınlaşmıştır.
+    trueStatement: Kürşad Ayaklanması Çin egemenliğine karşı yapıldı.
+    falseStatement: Kürşad Ayaklanması Avar egemenliğine karşı yapıldı.
     visual: { shared: khaganates, highlight: [Kürşad Ayaklanması] }
   - id: vhwl0q0g
     front: 682’de Çin egemenliğine son verip “İlteriş” unvanını alan hükümdar kimdir?
@@ -531,11 +531,11 @@ cards:
     falseStatement: Hazarlar Karabalgasun’u kurup başkent yaptı.
     visual: { kind: table, headers: [Devlet, Merkez], rows: [[Göktürkler, Ötüken], [Uygurlar, Ordubalık (Karabalgasun)], [Hazarlar, İtil]], highlight: [Uygurlar] }
   - id: wmk7zk95
-    front: Kâğıt ve baskı tekniğini kullanan ilk Türk topluluğu hangisidir?
+    front: Kâğıt ve baskı tekniğini kullanan ilk Türk topluluğu olarak hangisi kabul edilir?
     back: Uygurlar
-    explanation: Dinî metinleri çoğaltma ihtiyacı, tahta harf ve kalıplarla baskıyı geliştirdi.
-    trueStatement: Türkler arasında baskı tekniğini ilk kez Uygurlar kullandı.
-    falseStatement: Türkler arasında baskı tekniğini ilk kez İskitler kullandı.
+    explanation: Dinî metinleri tahta kalıplarla çoğalttılar; Dunhuang’da tahtadan Uygur baskı harfleri bulunmuştur.
+    trueStatement: Baskı tekniğini kullanan ilk Türk topluluğu Uygurlar kabul edilir.
+    falseStatement: Baskı tekniğini kullanan ilk Türk topluluğu İskitler kabul edilir.
     visual: { kind: hierarchy, root: Uygurlarda yazılı kültür, children: [{ label: Kâğıt ve baskı }, { label: Çeviri dinî eserler }, { label: Yazılı sözleşmeler }], highlight: [Kâğıt ve baskı] }
   - id: kq8ks81f
     front: Uygur tapınaklarını süsleyen, sıva üzerine yapılmış duvar resimlerine ne denir?
@@ -573,11 +573,11 @@ cards:
     falseStatement: Göç ve Türeyiş destanları İskitlere aittir.
     visual: { shared: epics, highlight: [Göç] }
   - id: shdr6zg8
-    front: Şehname’de Afrasiyab adıyla geçen Saka hükümdarı kimdir?
+    front: Şehname’deki Afrasiyab ile aynı kişi sayılan efsanevi Saka hükümdarı kimdir?
     back: Alp Er Tunga
     explanation: İran-Turan savaşlarının kahramanıdır; ardından söylenen ağıt Divanü Lügati’t-Türk’te yer alır.
-    trueStatement: Alp Er Tunga, Şehname’de Afrasiyab adıyla geçer.
-    falseStatement: Bilge Kağan, Şehname’de Afrasiyab adıyla geçer.
+    trueStatement: Alp Er Tunga, Şehname’deki Afrasiyab ile aynı kişi sayılır.
+    falseStatement: Bilge Kağan, Şehname’deki Afrasiyab ile aynı kişi sayılır.
     visual: { shared: epics, highlight: [Alp Er Tunga] }
   - id: eykvfie9
     front: Pers Kralı Kiros’u yendiği anlatılan Saka kadın hükümdarı kimdir?
@@ -671,7 +671,7 @@ cards:
     falseStatement: Göktürklerin kutsal saydığı devlet merkezi Semerkant’tı.
     visual: { kind: hierarchy, root: Ötüken’de kurulan devletler, children: [{ label: Asya Hunları }, { label: I. Göktürkler }, { label: II. Göktürkler }, { label: Uygurlar }], highlight: [Ötüken’de kurulan devletler] }
   - id: skfjy7eg
-    front: Eski Türklerde hükümdarlık sembollerinden olan tahta ne ad verilirdi?
+    front: Eski Türklerde hükümdarlık sembollerinden olan tahtın adı neydi?
     back: Örgin
     explanation: Otağ, tuğ, sancak ve davulla birlikte kağanın egemenliğini simgelerdi.
     trueStatement: Eski Türklerde hükümdar tahtına örgin denirdi.
