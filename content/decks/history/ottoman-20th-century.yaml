@@ -479,7 +479,7 @@ cards:
   - id: iezrhp41
     front: Mustafa Kemal 1916’da hangi iki şehri Ruslardan geri aldı?
     back: Muş ve Bitlis
-    explanation: Kafkas Cephesi’nde 16. Kolordu komutanıydı; şehirler ağustos ayında kurtarıldı.
+    explanation: Kafkas Cephesi’nde 16. Kolordu komutanıydı. İki şehir ağustosta alındı; Muş kısa süre sonra bir kez daha el değiştirdi.
     trueStatement: Mustafa Kemal 1916’da Muş ve Bitlis’i Ruslardan geri aldı.
     falseStatement: Mustafa Kemal 1916’da Kars ve Ardahan’ı Ruslardan geri aldı.
     visual: { kind: map, provinces: [Muş, Bitlis] }
@@ -634,8 +634,8 @@ cards:
     front: I. Dünya Savaşı’nda istihbarat ve gayrinizami harp yürüten, Enver Paşa’ya bağlı örgüt hangisidir?
     back: Teşkilat-ı Mahsusa
     explanation: Kafkasya, İran ve Kuzey Afrika’da çalıştı; ilk başkanı Süleyman Askerî Bey’dir.
-    trueStatement: Teşkilat-ı Mahsusa, I. Dünya Savaşı’nda gizli operasyonlar yürüttü.
-    falseStatement: Hilal-i Ahmer Cemiyeti, I. Dünya Savaşı’nın resmî istihbarat örgütüydü.
+    trueStatement: Teşkilat-ı Mahsusa, I. Dünya Savaşı’nda istihbarat örgütü olarak çalıştı.
+    falseStatement: Hilal-i Ahmer, I. Dünya Savaşı’nda Enver Paşa’nın istihbarat örgütüydü.
     visual: { kind: table, headers: [Kuruluş, İşlevi], rows: [[Teşkilat-ı Mahsusa, İstihbarat ve gayrinizami harp], [Hilal-i Ahmer, Sağlık ve yardım], [Donanma Cemiyeti, Gemi alımı için bağış]], highlight: [Teşkilat-ı Mahsusa] }
   - id: b5cujfhd
     front: Osmanlı’nın Arap topraklarını İngiltere ile Fransa arasında paylaştıran 1916 tarihli gizli antlaşma hangisidir?
@@ -718,8 +718,8 @@ cards:
     front: I. Dünya Savaşı sonunda Avusturya ile imzalanan barış antlaşması hangisidir?
     back: Saint-Germain Antlaşması
     explanation: Avusturya küçük bir kara devletine dönüştü; Almanya ile birleşmesi engellendi.
-    trueStatement: Avusturya, Saint-Germain Antlaşması’nı imzaladı.
-    falseStatement: Bulgaristan, İtilaf’la barışını Saint-Germain’de imzaladı.
+    trueStatement: Avusturya 1919’da Saint-Germain Antlaşması’nı imzaladı.
+    falseStatement: Avusturya 1919’da Trianon Antlaşması’nı imzaladı.
     visual: { shared: peace, highlight: [Avusturya] }
   - id: jt7lhfaw
     front: Bulgaristan, Ege Denizi kıyısını 1919’da hangi barış antlaşmasıyla kaybetti?
