@@ -69,6 +69,7 @@ sharedVisuals:
       - [Delegeler, Her sancaktan üç kişi]
   congresses:
     kind: comparison
+    caption: Ders kitaplarındaki karşılaştırma
     columns:
       - { title: Erzurum Kongresi, items: [Toplanışı bölgesel ve kararları ulusal, Doğudaki cemiyetler birleşti, Temsil Heyeti doğu illeri adına, Mandaya ilk ret] }
       - { title: Sivas Kongresi, items: [Toplanışı ve kararları ulusal, Bütün cemiyetler birleşti, Temsil Heyeti bütün yurt adına, Mandaya kesin ret] }
@@ -193,11 +194,11 @@ cards:
     falseStatement: Antep, Maraş ve Urfa’yı önce İtalyanlar işgal etti.
     visual: { kind: map, provinces: [Gaziantep, Kahramanmaraş, Şanlıurfa] }
   - id: ou40xngb
-    front: Mondros sonrası işgallere karşı “ilk kurşun” Aralık 1918’de Fransızlara karşı nerede atıldı?
+    front: Mondros sonrası işgallere karşı “ilk kurşun”un Aralık 1918’de Fransızlara karşı nerede atıldığı kabul edilir?
     back: Dörtyol (Hatay)
     explanation: Karakese köyündeki direniş, İzmir’in işgalinden yaklaşık beş ay öncedir.
-    trueStatement: Fransız işgaline karşı ilk kurşun Dörtyol’da atıldı.
-    falseStatement: Fransız işgaline karşı ilk kurşun Ayvalık’ta atıldı.
+    trueStatement: Fransız işgaline karşı ilk kurşunun Dörtyol’da atıldığı kabul edilir.
+    falseStatement: Fransız işgaline karşı ilk kurşunun Ayvalık’ta atıldığı kabul edilir.
     visual: { kind: map, provinces: [Hatay], markers: [{ label: Dörtyol, lat: 36.84, lon: 36.23 }] }
   - id: m4exs6z4
     front: İzmir’in Yunanistan tarafından işgal edilmesi hangi konferansta kararlaştırıldı?
@@ -246,7 +247,7 @@ cards:
     back: Kuvayımilliye
     explanation: Düşmanı yavaşlattı ve düzenli ordunun kurulması için zaman kazandırdı.
     trueStatement: Kuvayımilliye, işgallere karşı halkın kurduğu direniş gücüdür.
-    falseStatement: Kuvayıinzibatiye, işgallere karşı halkın kurduğu direniş gücüdür.
+    falseStatement: Kuva-yı İnzibatiye, işgallere karşı halkın kurduğu direniş gücüdür.
     visual: { kind: steps, steps: [Ordu terhis edildi, İşgaller başladı, Hükûmet direnmedi, Kuvayımilliye doğdu], highlight: [Kuvayımilliye doğdu] }
   - id: hegdg5r8
     front: Mayıs 1919’da Ayvalık’ta Yunan çıkarmasına karşı koyan 172. Alay komutanı kimdir?
@@ -531,7 +532,7 @@ cards:
   - id: hjh9ymup
     front: Sivas Kongresi’nde en çok hangi devletin mandasına girme önerisi tartışıldı?
     back: ABD
-    explanation: Uzun tartışmaların sonunda manda benimsenmedi; ders kitapları bunu “kesin ret” olarak anar.
+    explanation: Manda kararı alınmadı; ABD’den yalnızca bir inceleme heyeti istendi. Ders kitapları sonucu “mandanın kesin reddi” olarak anar.
     trueStatement: Sivas Kongresi’nde Amerikan mandası önerisi uzun süre tartışıldı.
     falseStatement: Sivas Kongresi’nde Alman mandası önerisi uzun süre tartışıldı.
     visual: { shared: congresses, highlight: [Sivas Kongresi] }
