@@ -38,7 +38,7 @@ sharedVisuals:
     kind: hierarchy
     root: TBMM’ye karşı ayaklanmalar
     children:
-      - { label: Doğrudan İstanbul’un çıkardıkları, detail: Anzavur ve Kuvayıinzibatiye }
+      - { label: Doğrudan İstanbul’un çıkardıkları, detail: Anzavur ve Kuva-yı İnzibatiye }
       - { label: Kışkırtmayla çıkanlar, detail: "Bolu-Düzce, Yozgat, Konya, Afyon" }
       - { label: Ayrılıkçı olanlar, detail: Pontus }
       - { label: Eski Kuvayımilliyecilerin çıkardıkları, detail: Çerkez Ethem ve Demirci Mehmet Efe }
@@ -83,7 +83,7 @@ cards:
     falseStatement: I. TBMM, güçler ayrılığı ilkesiyle çalıştı.
     visual: { shared: traits, highlight: [Güçler birliği] }
   - id: smk7fzjc
-    front: I. TBMM’nin meclis hükûmeti sisteminde bakanlar kurulunun doğal başkanı hangi makamın sahibiydi?
+    front: I. TBMM’nin meclis hükûmeti sisteminde hangi makamdaki kişi bakanlar kurulunun da doğal başkanı sayılırdı?
     back: Meclis başkanı
     explanation: Ayrı bir devlet başkanı yoktu; bakanları da milletvekilleri tek tek seçiyordu.
     trueStatement: I. TBMM’de Meclis başkanı, hükûmetin de doğal başkanıydı.
@@ -266,10 +266,10 @@ cards:
     visual: { shared: measures, highlight: [Karşı propaganda] }
   - id: ogqdakz8
     front: İstanbul Hükûmeti’nin 1920’de Kuvayımilliye’ye karşı kurduğu, Halifelik Ordusu da denen kuvvet hangisidir?
-    back: Kuvayıinzibatiye
+    back: Kuva-yı İnzibatiye
     explanation: İngiliz desteğiyle İzmit çevresinde toplandı; Ali Fuat Paşa’nın kuvvetlerince dağıtıldı.
-    trueStatement: Kuvayıinzibatiye’yi İstanbul Hükûmeti kurdu.
-    falseStatement: Kuvayıseyyare’yi İstanbul Hükûmeti kurdu.
+    trueStatement: Kuva-yı İnzibatiye’yi İstanbul Hükûmeti kurdu.
+    falseStatement: Kuva-yı Seyyare’yi İstanbul Hükûmeti kurdu.
     visual: { shared: revolts, highlight: [Doğrudan İstanbul’un çıkardıkları] }
   - id: zn621kcm
     front: İstanbul Hükûmeti’nin desteğiyle Biga, Gönen ve Manyas çevresinde ayaklanan eski jandarma subayı kimdir?
@@ -279,7 +279,7 @@ cards:
     falseStatement: Anzavur Ayaklanması Doğu Karadeniz’de çıktı.
     visual: { kind: map, provinces: [Balıkesir, Çanakkale], markers: [{ label: Biga, lat: 40.23, lon: 27.24 }] }
   - id: bob6f7q3
-    front: İngilizler, 1920’deki Bolu-Düzce-Hendek ayaklanmalarını hangi stratejik bölgeyi güvencede tutmak için destekledi?
+    front: Ders kitaplarına göre İngilizler, 1920’deki Bolu-Düzce-Hendek ayaklanmalarını hangi stratejik bölgeyi güvencede tutmak için destekledi?
     back: İstanbul ve Boğazlar
     explanation: Millî kuvvetlerle aralarında bir tampon bölge oluşmasını istiyorlardı.
     trueStatement: Bolu-Düzce ayaklanmaları, Boğazları tutan İngilizlerin işine yarıyordu.
@@ -307,7 +307,7 @@ cards:
     falseStatement: Çopur Musa Ayaklanması Urfa çevresinde çıktı.
     visual: { kind: map, provinces: [Afyonkarahisar] }
   - id: ihfhb58o
-    front: 1920’de Fransız kışkırtmasıyla Urfa’nın Viranşehir yöresinde çıkan ayaklanma hangisidir?
+    front: 1920’de Urfa’nın Viranşehir yöresinde çıkan ve Fransızlarca kışkırtıldığı kabul edilen ayaklanma hangisidir?
     back: Milli Aşireti Ayaklanması
     explanation: Buradaki “Milli” bir aşiretin adıdır; yenilen isyancılar Suriye’ye çekildi.
     trueStatement: Milli Aşireti Ayaklanması Urfa çevresinde çıktı.
@@ -336,11 +336,11 @@ cards:
     visual: { shared: revolts, highlight: [Eski Kuvayımilliyecilerin çıkardıkları] }
   - id: jnk5gwt9
     front: Çerkez Ethem’in komuta ettiği gezici birliklerin adı nedir?
-    back: Kuvayıseyyare
+    back: Kuva-yı Seyyare
     explanation: “Seyyare” gezici demektir; birlikler Ocak 1921’de düzenli ordu karşısında dağıldı.
-    trueStatement: Çerkez Ethem, Kuvayıseyyare’nin komutanıydı.
-    falseStatement: Çerkez Ethem, Kuvayıinzibatiye’nin komutanıydı.
-    visual: { kind: table, headers: [Kuvvet, Niteliği], rows: [[Kuvayımilliye, Yerel direniş güçleri], [Kuvayıseyyare, Ethem’in gezici birlikleri], [Kuvayıinzibatiye, İstanbul Hükûmeti’nin kuvveti]], highlight: [Kuvayıseyyare] }
+    trueStatement: Çerkez Ethem, Kuva-yı Seyyare’nin komutanıydı.
+    falseStatement: Çerkez Ethem, Kuva-yı İnzibatiye’nin komutanıydı.
+    visual: { kind: table, headers: [Kuvvet, Niteliği], rows: [[Kuvayımilliye, Yerel direniş güçleri], [Kuva-yı Seyyare, Ethem’in gezici birlikleri], [Kuva-yı İnzibatiye, İstanbul Hükûmeti’nin kuvveti]], highlight: [Kuva-yı Seyyare] }
   - id: eklowrk7
     front: Sevr Antlaşması’nın taslağına Nisan 1920’de hangi konferansta son biçimi verildi?
     back: San Remo Konferansı
