@@ -111,9 +111,9 @@ cards:
   - id: zslv0l13
     front: TBMM’nin uluslararası alandaki ilk siyasi başarısı sayılan antlaşma hangisidir?
     back: Gümrü Antlaşması
-    explanation: Aralık 1920’de Doğu Cephesi’ndeki zaferin ardından imzalandı; birliklerin batıya kaydırılmasını sağladı.
-    trueStatement: TBMM’nin imzaladığı ilk uluslararası antlaşma Gümrü’dür.
-    falseStatement: TBMM’nin imzaladığı ilk uluslararası antlaşma Kars’tır.
+    explanation: Aralık 1920’de Doğu Cephesi’ndeki zaferin ardından imzalandı. Ermenistan Sovyet yönetimine girince onaylanamadı; yerini Moskova ve Kars antlaşmaları aldı.
+    trueStatement: Gümrü, TBMM’nin imzaladığı ilk uluslararası antlaşma kabul edilir.
+    falseStatement: Kars, TBMM’nin imzaladığı ilk uluslararası antlaşma kabul edilir.
     visual: { shared: diplomacy, highlight: [Gümrü Antlaşması] }
   - id: owlrhcng
     front: TBMM ordusu 1920 sonbaharında Doğu Cephesi’nde hangi devleti yendi?
