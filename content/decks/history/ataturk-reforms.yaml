@@ -188,7 +188,7 @@ cards:
   - id: i21sdnlr
     front: Mustafa Kemal cumhurbaşkanı olunca TBMM başkanlığına kim seçildi?
     back: Fethi Bey (Okyar)
-    explanation: Böylece Meclis başkanlığı ile devlet başkanlığı ayrı kişilerde toplandı.
+    explanation: Böylece Meclis başkanlığı ile devlet başkanlığı birbirinden ayrıldı.
     trueStatement: Cumhuriyet döneminin ilk Meclis başkanı Fethi Okyar’dır.
     falseStatement: Cumhuriyet döneminin ilk Meclis başkanı Celal Bayar’dır.
     visual: { shared: leaders, highlight: [Meclis başkanı] }
@@ -496,7 +496,7 @@ cards:
   - id: bkk6u958
     front: Osmanlı’dan kalan Sanayi-i Nefise Mektebi, Atatürk döneminde hangi adı aldı?
     back: Güzel Sanatlar Akademisi
-    explanation: Resim, heykel ve mimarlık eğitimi veren kurum, bugünkü Mimar Sinan üniversitesinin kökenidir.
+    explanation: Resim, heykel ve mimarlık eğitimi veren kurum, bugünkü Mimar Sinan Güzel Sanatlar Üniversitesinin kökenidir.
     trueStatement: Sanayi-i Nefise Mektebi, Güzel Sanatlar Akademisine dönüştü.
     falseStatement: Sanayi-i Nefise Mektebi, Yüksek Ziraat Enstitüsüne dönüştü.
     visual: { kind: table, headers: [Osmanlı’da, Cumhuriyet’te], rows: [[Sanayi-i Nefise Mektebi, Güzel Sanatlar Akademisi], [Darülbedayi, İstanbul Şehir Tiyatrosu], [Mekteb-i Mülkiye, Siyasal Bilgiler Okulu]], highlight: [Sanayi-i Nefise Mektebi] }
