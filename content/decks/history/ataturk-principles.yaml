@@ -320,11 +320,11 @@ cards:
     falseStatement: Mustafa Kemal ilköğrenimini Galatasaray Sultanisinde sürdürdü.
     visual: { shared: schools, highlight: [Şemsi Efendi Mektebi] }
   - id: o447fcp3
-    front: Mustafa’ya “Kemal” adı hangi okulda verildi?
+    front: Yaygın anlatıya göre Atatürk’e “Kemal” adı hangi okulda verildi?
     back: Selanik Askerî Rüştiyesi
-    explanation: Yaygın anlatıma göre adı, kendisi de Mustafa olan matematik öğretmeni ekledi.
-    trueStatement: Mustafa, Kemal adını Selanik Askerî Rüştiyesinde aldı.
-    falseStatement: Mustafa, Kemal adını İstanbul Harp Okulunda aldı.
+    explanation: Atatürk’ün kendi anlatımına göre bu adı, kendisi de Mustafa olan matematik öğretmeni ekledi.
+    trueStatement: Atatürk’ün Kemal adını Selanik Askerî Rüştiyesinde aldığı kabul edilir.
+    falseStatement: Atatürk’ün Kemal adını İstanbul’daki Harp Okulunda aldığı kabul edilir.
     visual: { shared: schools, highlight: [Askerî Rüştiye] }
   - id: xbtxqqp0
     front: Mustafa Kemal lise düzeyindeki askerî öğrenimini hangi şehirde gördü?
@@ -435,7 +435,7 @@ cards:
     front: “Ben bir Türk’üm, dinim cinsim uludur.” dizesiyle genç Mustafa Kemal’i etkileyen şair kimdir?
     back: Mehmet Emin Yurdakul
     explanation: 1897 Osmanlı-Yunan Savaşı günlerinde yazılan şiir, millî duyguları sade Türkçeyle dile getirir.
-    trueStatement: “Ben bir Türk’üm” dizesi Mehmet Emin Yurdakul’a aittir.
+    trueStatement: “Ben bir Türk’üm, dinim cinsim uludur.” dizesi Mehmet Emin Yurdakul’a aittir.
     falseStatement: “Ben bir Türk’üm, dinim cinsim uludur.” dizesi Namık Kemal’e aittir.
     visual: { shared: thinkers, highlight: [Mehmet Emin Yurdakul] }
   - id: u321l1ve
