@@ -260,10 +260,10 @@ cards:
   - id: sjpp1p2s
     front: Cumhuriyet döneminde kurulan İstiklal Mahkemelerinin çalışmaları hangi yıl sona erdi?
     back: 1927
-    explanation: Son büyük davaları İzmir suikastıydı; kuruluş kanunu ise 1949’da kaldırıldı.
+    explanation: Takrir-i Sükûn döneminde Ankara’da ve isyan bölgesinde çalışan iki mahkeme, bu kanundan iki yıl önce kapandı.
     trueStatement: İstiklal Mahkemelerinin çalışmaları 1927’de sona erdi.
     falseStatement: İstiklal Mahkemelerinin çalışmaları 1938’de sona erdi.
-    visual: { kind: timeline, events: [{ date: 1925, label: İki yeni mahkeme kuruldu }, { date: 1926, label: Suikast davaları }, { date: 1927, label: Çalışmaları bitti }, { date: 1949, label: Kanunu kaldırıldı }], highlight: [Çalışmaları bitti] }
+    visual: { kind: timeline, events: [{ date: 1925, label: İki yeni mahkeme kuruldu }, { date: 1926, label: Suikast davaları }, { date: 1927, label: Çalışmaları bitti }, { date: 1929, label: Takrir-i Sükûn sona erdi }], highlight: [Çalışmaları bitti] }
   - id: sv9ujdkd
     front: 1924 sonbaharında hem komutan hem milletvekili olan paşalardan ne istendi?
     back: İki görevden birini seçmeleri
@@ -337,7 +337,7 @@ cards:
   - id: cwiyosbt
     front: 1935’te özel bir kanunla yönetilmeye başlanan ve 1937-1938’de askerî harekât yapılan Dersim’e hangi ad verildi?
     back: Tunceli
-    explanation: Seyit Rıza önderliğindeki direnişe karşı yapılan harekâtlarda çok sayıda sivil öldü ve sürgün edildi.
+    explanation: Ders kitaplarında Dersim İsyanı diye geçen olaylarda Seyit Rıza idam edildi; harekâtlarda çok sayıda sivil öldürüldü, binlerce kişi sürgün edildi.
     trueStatement: Dersim yöresinde 1935’teki kanunla Tunceli ili kuruldu.
     falseStatement: Dersim yöresinde 1935’teki kanunla Batman ili kuruldu.
     visual: { kind: map, provinces: [Tunceli] }
@@ -352,8 +352,8 @@ cards:
     front: Şubat 1933’te Türkçe ezan uygulamasına karşı gösteri yapılan ve Atatürk’ün hemen gittiği şehir hangisidir?
     back: Bursa
     explanation: Atatürk, olaydan sonraki açıklamasında meselenin din değil dil olduğunu söyledi.
-    trueStatement: 1933’te Türkçe ezana karşı gösteri Bursa’da yapıldı.
-    falseStatement: 1933’te Atatürk’ün gittiği Türkçe ezan protestosu Edirne’deydi.
+    trueStatement: Atatürk, 1933’te Türkçe ezana karşı gösteri üzerine Bursa’ya gitti.
+    falseStatement: Atatürk, 1933’te Türkçe ezana karşı gösteri üzerine Edirne’ye gitti.
     visual: { kind: map, provinces: [Bursa], caption: Şubat 1933 }
   - id: zymyv22l
     front: 1933’te Türkçe konuşan bir çalışanın cezalandırılması üzerine İstanbul’da protesto edilen yabancı şirket hangisidir?
