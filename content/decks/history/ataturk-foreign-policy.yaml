@@ -121,7 +121,7 @@ cards:
   - id: xgt8gft2
     front: 1925-1938 arasında dışişleri bakanlığı yapan ve Montrö’de Türk heyetini yöneten kimdir?
     back: Tevfik Rüştü Aras
-    explanation: Hekim kökenlidir; 1937’de Milletler Cemiyeti Genel Kuruluna da başkanlık etti.
+    explanation: Hekim kökenlidir; Balkan Antantı ile Sadabat Paktı’nı da Türkiye adına o imzaladı.
     trueStatement: Montrö’de Türk heyetine Tevfik Rüştü Aras başkanlık etti.
     falseStatement: Montrö’de Türk heyetine İsmet İnönü başkanlık etti.
     visual: { kind: table, headers: [Konferans, Türk baş delegesi], rows: [[Lozan (1922-1923), İsmet Paşa], [Haliç (1924), Fethi Bey], [Montrö (1936), Tevfik Rüştü Aras]], highlight: [Montrö (1936)] }
@@ -217,9 +217,9 @@ cards:
     falseStatement: Osmanlı borçlarında başlıca muhatap Sovyetler Birliği’ydi.
     visual: { shared: disputes, highlight: [Osmanlı borçları] }
   - id: pa3wec7f
-    front: 1931’de devletler arası borçların bir yıl ertelenmesini öngören ve Türkiye’nin de emsal gösterdiği girişim hangisidir?
+    front: 1931’de ABD’nin önerisiyle devletler arası savaş borçlarını ve tazminatları bir yıl erteleyen girişim hangisidir?
     back: Hoover Moratoryumu
-    explanation: Adını ABD başkanından alır; Türkiye de bunalım nedeniyle ödemelerinin hafifletilmesini istiyordu.
+    explanation: Adını ABD başkanından alır. Osmanlı borçlarını kapsamıyordu; ders kitapları onu Türkiye’nin ödemeleri erteleme isteğiyle birlikte anar.
     trueStatement: Hoover Moratoryumu, borç ödemelerinin ertelenmesiyle ilgilidir.
     falseStatement: Litvinov Protokolü, borç ödemelerinin ertelenmesiyle ilgilidir.
     visual: { kind: timeline, events: [{ date: 1928, label: Ödeme anlaşması }, { date: 1929, label: Dünya bunalımı }, { date: 1931, label: Hoover Moratoryumu }, { date: 1933, label: Daha hafif ödeme planı }], highlight: [Hoover Moratoryumu] }
@@ -268,7 +268,7 @@ cards:
   - id: obvmzxin
     front: Türkiye 1934 Balkan Antantı’nı hangi üç devletle kurdu?
     back: Yunanistan, Yugoslavya ve Romanya
-    explanation: Üyelerin baş harfleri TAYYAR diye kodlanır; dört devlet Balkan sınırlarını karşılıklı güvenceye aldı.
+    explanation: TAYYAR sözcüğünün ünsüzleri üyelerin baş harflerini verir; dört devlet Balkan sınırlarını karşılıklı güvenceye aldı.
     trueStatement: Romanya, Balkan Antantı’nın üyelerindendir.
     falseStatement: Macaristan, Balkan Antantı’nın üyelerindendir.
     visual: { shared: pacts, highlight: [Balkan Antantı (1934)] }
@@ -303,7 +303,7 @@ cards:
   - id: vnv74hdz
     front: Ders kitaplarına göre İtalya’nın 1935’te hangi ülkeye saldırması Sadabat Paktı’na giden süreci hızlandırdı?
     back: Habeşistan (Etiyopya)
-    explanation: Saldırı, Doğu Akdeniz ve Orta Doğu ülkelerinde güvenlik kaygısını artırdı.
+    explanation: Saldırı bölgede güvenlik kaygısını artırdı. Üyelerin kendi aralarındaki sınır güvenliği sorunları da paktın nedenlerindendir.
     trueStatement: Sadabat Paktı, İtalya’nın Habeşistan’ı işgalinden sonra imzalandı.
     falseStatement: Sadabat Paktı, İtalya’nın Yunanistan’a saldırısından sonra imzalandı.
     visual: { kind: steps, steps: [İtalya Habeşistan’a saldırdı, Bölgede güvenlik kaygısı arttı, Sadabat Paktı imzalandı], highlight: [İtalya Habeşistan’a saldırdı] }
@@ -437,8 +437,8 @@ cards:
     front: 1934’te Türkiye’ye uzun bir ziyaret yaparak iki ülkenin dostluğunu pekiştiren İran hükümdarı kimdir?
     back: Rıza Şah Pehlevi
     explanation: Sınır sorunlarının çözülmesinden sonraki bu gezi, Sadabat Paktı’na zemin hazırladı.
-    trueStatement: Rıza Şah 1934’te Atatürk’ün konuğu oldu.
-    falseStatement: Nadir Şah Afşar 1934’te Atatürk’ün konuğu oldu.
+    trueStatement: İran Şahı Rıza Pehlevi 1934’te Atatürk’ün konuğu oldu.
+    falseStatement: İran Şahı Ahmet Kaçar 1934’te Atatürk’ün konuğu oldu.
     visual: { shared: visitors, highlight: [Rıza Şah] }
   - id: toxjx6es
     front: 1936’da İstanbul’da Atatürk’le görüşerek Türk-İngiliz yakınlaşmasını simgeleyen kral kimdir?
