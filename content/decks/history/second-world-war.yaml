@@ -111,8 +111,8 @@ cards:
     visual: { shared: turkey, highlight: [Türk-Alman Antlaşması] }
   - id: pi9avh3f
     front: Churchill, Türkiye’yi savaşa girmeye ikna etmek için Ocak 1943’te İnönü ile nerede görüştü?
-    back: Adana (Yenice)
-    explanation: Görüşme bir tren vagonunda yapıldı; Türkiye ordusunun donanım eksiğini öne sürdü.
+    back: Adana yakınındaki Yenice’de
+    explanation: Adana Görüşmesi, bugün Mersin’e bağlı Yenice’de bir vagonda yapıldı; Türkiye ordusunun donanım eksiğini öne sürdü.
     trueStatement: İnönü ile Churchill Ocak 1943’te Adana yakınında görüştü.
     falseStatement: İnönü ile Churchill Ocak 1943’te Yalta yakınında görüştü.
     visual: { kind: map, provinces: [Adana], markers: [{ label: Yenice, lat: 36.97, lon: 35.06 }] }
@@ -170,7 +170,7 @@ cards:
     back: Karne uygulaması
     explanation: Çalışan nüfusun askere alınması tahıl üretimini düşürmüş, kıtlık ve karaborsa doğmuştu.
     trueStatement: II. Dünya Savaşı’nda Türkiye’de ekmek karneye bağlandı.
-    falseStatement: II. Dünya Savaşı’nda Türkiye’de ekmek bolluğu yaşandı.
+    falseStatement: II. Dünya Savaşı’nda Türkiye’de ekmek satışı hiç sınırlanmadı.
     visual: { kind: steps, steps: [Çiftçiler askere alındı, Tahıl üretimi düştü, Ekmek karneye bağlandı], highlight: [Ekmek karneye bağlandı] }
   - id: m70pwv65
     front: Kırsal kesime öğretmen yetiştirmek için 17 Nisan 1940’ta kurulan okullar hangileridir?
@@ -180,7 +180,7 @@ cards:
     falseStatement: Köy Enstitüleri Bayar’ın cumhurbaşkanlığında kuruldu.
     visual: { kind: map, markers: [{ label: Kepirtepe, lat: 41.35, lon: 27.45 }, { label: Hasanoğlan, lat: 40.01, lon: 33.19 }, { label: Aksu, lat: 36.95, lon: 30.85 }, { label: Cılavuz, lat: 40.78, lon: 43.13 }], caption: Enstitülerden dördü }
   - id: xqdjf5ut
-    front: 1938-1946 arasında dünya klasiklerinin çevirisini başlatan millî eğitim bakanı kimdir?
+    front: 1938-1946 arasında görev yapan ve dünya klasiklerinin çevirisini başlatan millî eğitim bakanı kimdir?
     back: Hasan Âli Yücel
     explanation: Tercüme Bürosunu kurdu; İsmail Hakkı Tonguç’la birlikte Köy Enstitülerini hayata geçirdi.
     trueStatement: Dünya klasikleri dizisini Hasan Âli Yücel başlattı.
