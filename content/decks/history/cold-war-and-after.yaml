@@ -119,10 +119,10 @@ cards:
     falseStatement: Türkiye, Molotov Planı’ndan yardım aldı.
     visual: { shared: west, highlight: [Marshall yardımları] }
   - id: hnolnbqb
-    front: 1945’te Kars ve Ardahan’ı, Boğazlarda da üs isteyerek Türkiye’yi Batı’ya yönelten devlet hangisidir?
+    front: 1945’te Kars ile Ardahan’ı ve Boğazlarda üs isteyerek Türkiye’yi Batı’ya yönelten devlet hangisidir?
     back: Sovyetler Birliği
     explanation: Önce 1925 tarihli dostluk antlaşmasını yenilemeyeceğini bildirdi; taleplerinden 1953’te vazgeçti.
-    trueStatement: 1945’te Sovyetler Birliği Türkiye’den toprak ve üs istedi.
+    trueStatement: 1945’te Sovyetler Birliği Türkiye’den Kars’ı ve Boğazlarda üs istedi.
     falseStatement: 1945’te Bulgaristan Türkiye’den Kars’ı ve Boğazlarda üs istedi.
     visual: { kind: map, provinces: [Kars, Ardahan], markers: [{ label: Boğazlar, lat: 41.12, lon: 29.07 }] }
   - id: divibf5y
@@ -632,17 +632,17 @@ cards:
   - id: gtxxd4tm
     front: 1970’ler ve 1980’lerde Türk diplomatlarına suikastlar düzenleyen, 1983 Orly saldırısının faili örgüt hangisidir?
     back: ASALA
-    explanation: Lübnan’da kurulan Ermeni terör örgütü, Paris’teki bu saldırıdan sonra desteğini yitirip bölündü.
+    explanation: Ermeni militanların Lübnan’da kurduğu terör örgütü, Paris’teki bu saldırıdan sonra desteğini yitirip bölündü.
     trueStatement: 1983’teki Orly saldırısını ASALA düzenledi.
     falseStatement: 1983’teki Orly saldırısını EOKA düzenledi.
     visual: { kind: timeline, events: [{ date: 1975, label: ASALA kuruldu }, { date: 1982, label: Esenboğa saldırısı }, { date: 1983, label: Orly saldırısı }], highlight: [Orly saldırısı] }
-  - id: u37ixt3f
-    front: Ad değiştirme ve asimilasyon baskısı yüzünden 1989’da 300 binden fazla Türk hangi ülkeden Türkiye’ye göç etti?
-    back: Bulgaristan
-    explanation: Todor Jivkov yönetimi Türkçe adları ve Türkçe konuşmayı yasaklamıştı.
-    trueStatement: 1989’daki büyük Türk göçü Bulgaristan’dan geldi.
-    falseStatement: 1989’daki büyük Türk göçü Romanya’dan geldi.
-    visual: { kind: map, markers: [{ label: Kapıkule, lat: 41.72, lon: 26.36 }], provinces: [Bursa, İstanbul], caption: Giriş kapısı ve başlıca yerleşim yerlerinden ikisi }
+  - id: ra9b8dhz
+    front: 1980’lerde adlarının zorla değiştirilmesine direnen Bulgaristan Türklerinin kapatıldığı, Tuna’daki bir adada bulunan kamp hangisidir?
+    back: Belene Kampı
+    explanation: Todor Jivkov yönetiminin asimilasyon baskısı, 1989’da 300 binden fazla Türk’ün Türkiye’ye göç etmesiyle sonuçlandı.
+    trueStatement: Belene Kampı, Bulgaristan Türklerine uygulanan baskının simgesidir.
+    falseStatement: Belene Kampı, Batı Trakya Türklerine uygulanan baskının simgesidir.
+    visual: { kind: steps, steps: [Türkçe adlar zorla değiştirildi, Direnenler Belene’ye gönderildi, 1989’da Türkiye’ye büyük göç yaşandı], highlight: [Direnenler Belene’ye gönderildi] }
   - id: o4ckipgt
     front: Batı Trakya Türklerinin hakları için mücadele eden ve Yunan parlamentosuna bağımsız seçilen hekim kimdir?
     back: Dr. Sadık Ahmet
@@ -664,13 +664,13 @@ cards:
     trueStatement: Tam üyelik başvurusu Özal döneminde yapıldı.
     falseStatement: Tam üyelik başvurusu Menderes döneminde yapıldı.
     visual: { shared: europe, highlight: [Tam üyelik başvurusu] }
-  - id: ib4t70va
-    front: 1996’dan itibaren Türkiye ile AB arasında sanayi ürünlerinin vergisiz dolaşımını sağlayan düzenleme hangisidir?
-    back: Gümrük Birliği
-    explanation: Türkiye üye olmadan ortak dış tarifeyi benimsedi; temel tarım ürünleri ve hizmetler kapsam dışıdır.
-    trueStatement: Türkiye, AB ile Gümrük Birliği’ni 1996’dan beri uygular.
-    falseStatement: Türkiye, AB ile Schengen düzenini 1996’dan beri uygular.
-    visual: { shared: europe, highlight: [Gümrük Birliği] }
+  - id: ca4stb59
+    front: Türkiye-AET ortaklığında geçiş dönemini düzenleyen, 1970’te imzalanıp 1973’te yürürlüğe giren belge hangisidir?
+    back: Katma Protokol
+    explanation: Gümrük vergilerinin aşamalı kaldırılmasını takvime bağladı; süreç 1996’da uygulanmaya başlayan Gümrük Birliği’yle tamamlandı.
+    trueStatement: Türkiye-AET ortaklığının geçiş dönemi Katma Protokol’le düzenlendi.
+    falseStatement: Türkiye-AET ortaklığının geçiş dönemi Litvinov Protokolü’yle düzenlendi.
+    visual: { kind: timeline, events: [{ date: 1963, label: Ankara Anlaşması }, { date: 1973, label: Katma Protokol yürürlükte }, { date: 1996, label: Gümrük Birliği }], highlight: [Katma Protokol yürürlükte] }
   - id: pitpslas
     front: Türkiye’nin AB’ye aday ülke olduğu 1999’da hangi zirvede ilan edildi?
     back: Helsinki Zirvesi
@@ -709,7 +709,7 @@ cards:
   - id: yrlpt94y
     front: Azerbaycan Halk Cephesinin lideri olup 1992’de cumhurbaşkanı seçilen kimdir?
     back: Ebulfez Elçibey
-    explanation: Türkiye ile yakınlığı savundu; 1993’te yerini Haydar Aliyev’e bıraktı.
+    explanation: Türkiye ile yakınlığı savundu; 1993’teki askerî isyanla iktidarı kaybetti ve yerine Haydar Aliyev geçti.
     trueStatement: Azerbaycan Halk Cephesinin lideri Ebulfez Elçibey’di.
     falseStatement: Azerbaycan Halk Cephesinin lideri İslam Kerimov’du.
     visual: { shared: republics, highlight: [Azerbaycan] }
