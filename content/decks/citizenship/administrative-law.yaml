@@ -218,11 +218,11 @@ cards:
     source: 6360 s. K. m. 1
     visual: { kind: comparison, columns: [{ title: Büyükşehir olan il, items: [Büyükşehir belediyesi, İlçe belediyeleri] }, { title: Öteki iller, items: [İl özel idaresi, Belediyeler, Köyler] }], highlight: [Büyükşehir olan il] }
   - id: rjjei7rn
-    front: Bir yerleşim biriminde belediye kurulabilmesi için nüfusun en az kaç olması gerekir?
+    front: İl ve ilçe merkezleri dışındaki bir yerleşim biriminde belediye kurulabilmesi için nüfusun en az kaç olması gerekir?
     back: "5.000"
     explanation: İl ve ilçe merkezlerinde ise nüfusa bakılmadan belediye kurulması zorunludur.
-    trueStatement: Belediye kurulabilmesi için nüfusun en az 5.000 olması gerekir.
-    falseStatement: Belediye kurulabilmesi için nüfusun 2.000 olması yeterlidir.
+    trueStatement: İl ve ilçe merkezleri dışında belediye kurulabilmesi için nüfusun en az 5.000 olması gerekir.
+    falseStatement: İl ve ilçe merkezleri dışında belediye kurulabilmesi için nüfusun 2.000 olması yeterlidir.
     source: 5393 s. K. m. 4
     visual: { shared: population, highlight: [Belediye] }
   - id: gphp9zqq
@@ -423,7 +423,7 @@ cards:
     explanation: Bağımsız idari otorite de denir; kendi alanlarında kural koyar, denetler ve yaptırım uygularlar.
     trueStatement: Rekabet Kurumu düzenleyici ve denetleyici bir kurumdur.
     falseStatement: Rekabet Kurumu bir kamu iktisadi teşebbüsüdür.
-    source: 5018 s. K. (III) sayılı cetvel
+    source: 5018 s. K. m. 3 ve (III) sayılı cetvel
     visual: { kind: table, headers: [Kurum, Alanı], rows: [[BDDK, Bankacılık], [SPK, Sermaye piyasası], [EPDK, Enerji piyasası], [Rekabet Kurumu, Piyasalarda rekabet]] }
   - id: tv2pzssg
     front: Danıştay, Sayıştay ve Millî Güvenlik Kurulu, merkezî idarenin başkent teşkilatında hangi adla anılır?
@@ -485,8 +485,8 @@ cards:
     front: İdare, bir işlem yapılması için yapılan başvuruya kaç gün içinde cevap vermezse istek reddedilmiş sayılır?
     back: Otuz gün
     explanation: Buna zımni ret denir; eski kaynaklardaki altmış günlük süre 2021’de kısaltıldı.
-    trueStatement: İdarenin otuz gün susması isteğin reddi sayılır.
-    falseStatement: İdarenin otuz gün susması isteğin kabulü sayılır.
+    trueStatement: İdare bir başvuruya otuz gün içinde cevap vermezse istek kural olarak reddedilmiş sayılır.
+    falseStatement: İdare bir başvuruya otuz gün içinde cevap vermezse istek kural olarak kabul edilmiş sayılır.
     source: 2577 s. K. m. 10
     visual: { kind: steps, steps: [İdareye başvurulur, 30 gün cevap gelmez, İstek reddedilmiş sayılır, Dava süresi başlar], highlight: [30 gün cevap gelmez] }
   - id: ezv9q2am
@@ -522,7 +522,7 @@ cards:
     source: 2577 s. K. m. 2; Öğreti
     visual: { shared: elements, highlight: [Yetki] }
   - id: uoss21xm
-    front: Bir amirin, kişisel kin yüzünden memurun görev yerini değiştirmesi işlemi hangi unsur yönünden sakatlar?
+    front: Amir, memurun görev yerini kişisel kin yüzünden değiştirirse bu işlem hangi unsur yönünden sakat olur?
     back: Amaç (maksat)
     explanation: Her idari işlem kamu yararı için yapılmalıdır; başka bir hedef gütmeye yetki saptırması denir.
     trueStatement: Kişisel kinle yapılan idari işlem amaç yönünden sakattır.
@@ -714,7 +714,7 @@ cards:
     source: Anayasa m. 126
     visual: { kind: table, headers: [Taşra birimi, Alanı], rows: [[Bölge kuruluşu, Birden çok il], [Valilik, Bir il], [Kaymakamlık, Bir ilçe]], highlight: [Bölge kuruluşu] }
   - id: adlxcogt
-    front: İdari işlemin, idarece yapıldığı tarihten itibaren bütün sonuçlarıyla ortadan kaldırılmasına ne denir?
+    front: İdarenin, kendi işlemini yapıldığı tarihten itibaren bütün sonuçlarıyla ortadan kaldırmasına ne denir?
     back: Geri alma
     explanation: Hukuka aykırı işlemler için kullanılır ve geçmişe etkilidir; kaldırma ise yalnızca ileriye etki eder.
     trueStatement: İdari işlemin geri alınması geçmişe etkili sonuç doğurur.
