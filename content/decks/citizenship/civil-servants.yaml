@@ -222,8 +222,8 @@ cards:
     front: Aday memurluk süresi en az ve en çok ne kadardır?
     back: En az bir, en çok iki yıl
     explanation: Bu süre içinde aday memurun başka bir kuruma nakli yapılamaz.
-    trueStatement: Adaylık süresi bir yıldan az, iki yıldan çok olamaz.
-    falseStatement: Adaylık süresi altı aydan az, bir yıldan çok olamaz.
+    trueStatement: Aday memurluk süresi bir yıldan az, iki yıldan çok olamaz.
+    falseStatement: Aday memurluk süresi altı aydan az, bir yıldan çok olamaz.
     source: 657 s. K. m. 54
     visual: { kind: steps, steps: [Sınavı kazanma, 1–2 yıl adaylık, Asli memurluğa atanma], highlight: [1–2 yıl adaylık] }
   - id: gm4uwdzz
@@ -390,9 +390,9 @@ cards:
     front: Memur, görevinden ayrılmış olsa bile hizmetle ilgili gizli bilgileri kimin yazılı izni olmadan açıklayamaz?
     back: Yetkili bakanın
     explanation: Bu yasak memurlukla birlikte sona ermez; emekliler için de geçerlidir.
-    trueStatement: Gizli bilgileri açıklamak için yetkili bakanın yazılı izni gerekir.
-    falseStatement: Gizli bilgileri açıklamak için birim amirinin sözlü izni yeterlidir.
-    source: 657 s. K. m. 31
+    trueStatement: Memurun gizli bilgileri açıklaması için yetkili bakanın yazılı izni gerekir.
+    falseStatement: Memurun gizli bilgileri açıklaması için birim amirinin sözlü izni yeterlidir.
+    source: 657 s. K. m. 15, 31
     visual: { kind: table, headers: [Açıklama, Yetki], rows: [[Gizli bilgi, Yetkili bakanın yazılı izniyle], [İlde basına demeç, Vali ya da yetkili kıldığı görevli]], highlight: [Gizli bilgi] }
   - id: xtw64jdv
     front: Memurun mal bildirimi, kendisinin ve eşinin dışında kimlerin mallarını kapsar?
@@ -504,5 +504,5 @@ cards:
     explanation: İzin sistemi memuru asılsız şikâyetlerden korur; rüşvet ve zimmet gibi suçlarda izin aranmaz.
     trueStatement: İlçedeki memur için soruşturma iznini kaymakam verir.
     falseStatement: İlçedeki memur için soruşturma iznini belediye başkanı verir.
-    source: Anayasa m. 129; 4483 s. K. m. 3
+    source: Anayasa m. 129; 4483 s. K. m. 3; 3628 s. K. m. 17
     visual: { kind: table, headers: [Memurun görev yeri, İzni veren], rows: [[İlçe, Kaymakam], [İl ve merkez ilçe, Vali]], highlight: [İlçe] }
