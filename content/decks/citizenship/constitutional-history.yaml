@@ -137,7 +137,7 @@ cards:
     trueStatement: Halkoyuyla kabul edilen ilk Türk anayasası 1961 Anayasası’dır.
     falseStatement: Halkoyuyla kabul edilen ilk Türk anayasası 1924 Anayasası’dır.
     source: 1961 Anayasası m. 157; Öğreti
-    visual: { kind: table, headers: [Anayasa, Kabul yolu], rows: [["1876", Padişah fermanı], ["1921", Meclis kararı], ["1924", Meclis kararı], ["1961", Halkoylaması], ["1982", Halkoylaması]], highlight: ["1961"] }
+    visual: { kind: table, headers: [Anayasa, Kabul yolu], rows: [["1876", Padişah fermanı], ["1921", TBMM’de kabul], ["1924", TBMM’de kabul], ["1961", Halkoylaması], ["1982", Halkoylaması]], highlight: ["1961"] }
   - id: l2o40whh
     front: “Devletin dini İslam’dır” hükmü anayasadan hangi yıl çıkarıldı?
     back: "1928"
