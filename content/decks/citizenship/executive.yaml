@@ -136,24 +136,24 @@ cards:
     front: Cumhurbaşkanı seçiminde ikinci oylama ne zaman yapılır?
     back: İlk oylamayı izleyen ikinci pazar günü
     explanation: Bu tura ilk oylamada en çok oy alan iki aday katılır.
-    trueStatement: İkinci oylama, ilk oylamayı izleyen ikinci pazar günü yapılır.
-    falseStatement: İkinci oylama, ilk oylamayı izleyen ilk pazar günü yapılır.
+    trueStatement: Cumhurbaşkanı seçiminde ikinci oylama, ilk oylamayı izleyen ikinci pazar günü yapılır.
+    falseStatement: Cumhurbaşkanı seçiminde ikinci oylama, ilk oylamayı izleyen ilk pazar günü yapılır.
     source: Anayasa m. 101
     visual: { kind: timeline, events: [{ date: 14 Mayıs 2023, label: İlk oylama }, { date: 21 Mayıs 2023, label: İzleyen ilk pazar }, { date: 28 Mayıs 2023, label: İkinci oylama }], highlight: [İkinci oylama], caption: 2023 seçimi örneği }
   - id: req7wfhg
     front: Cumhurbaşkanı seçiminde ikinci oylamaya tek aday kalırsa oylama hangi biçimde yapılır?
     back: Referandum biçiminde
     explanation: Aday geçerli oyların salt çoğunluğunu alamazsa yalnızca Cumhurbaşkanı seçimi yenilenir.
-    trueStatement: İkinci tura tek aday kalırsa oylama referandum biçiminde yapılır.
-    falseStatement: İkinci tura tek aday kalırsa oylama TBMM Genel Kurulunda yapılır.
+    trueStatement: Cumhurbaşkanı seçiminde ikinci tura tek aday kalırsa oylama referandum biçiminde yapılır.
+    falseStatement: Cumhurbaşkanı seçiminde ikinci tura tek aday kalırsa oylama TBMM Genel Kurulunda yapılır.
     source: Anayasa m. 101
     visual: { shared: election, highlight: [Tek aday kalırsa] }
   - id: pb1hofv7
     front: İkinci tura kalan Cumhurbaşkanı adaylarından biri çekilirse boşalan adaylık nasıl doldurulur?
     back: İlk turdaki sıraya göre sonraki adayla
     explanation: Buna ikame denir; çekilen adayın partisi yeni bir isim gösteremez.
-    trueStatement: İkinci turdan çekilen adayın yerine ilk turda sıradaki aday geçer.
-    falseStatement: İkinci turdan çekilen adayın yerine partisinin göstereceği yeni aday geçer.
+    trueStatement: İkinci turdan çekilen Cumhurbaşkanı adayının yerine ilk turda sıradaki aday geçer.
+    falseStatement: İkinci turdan çekilen Cumhurbaşkanı adayının yerine partisinin göstereceği yeni aday geçer.
     source: Anayasa m. 101
     visual: { kind: steps, steps: [İlk iki aday ikinci tura kalır, Biri seçimden çekilir, İlk turun üçüncüsü onun yerini alır], highlight: [İlk turun üçüncüsü onun yerini alır] }
   - id: t9rw5vqf
@@ -176,8 +176,8 @@ cards:
     front: Cumhurbaşkanlığı boşaldığında genel seçime en çok ne kadar kalmışsa TBMM seçimi de birlikte yenilenir?
     back: Bir yıl
     explanation: Daha uzun süre varsa yalnızca Cumhurbaşkanı seçilir ve tamamladığı süre dönemden sayılmaz.
-    trueStatement: Makam genel seçime altı ay kala boşalırsa Meclis seçimi de yenilenir.
-    falseStatement: Makam genel seçime üç yıl kala boşalırsa Meclis seçimi de yenilenir.
+    trueStatement: Cumhurbaşkanlığı makamı genel seçime altı ay kala boşalırsa Meclis seçimi de yenilenir.
+    falseStatement: Cumhurbaşkanlığı makamı genel seçime üç yıl kala boşalırsa Meclis seçimi de yenilenir.
     source: Anayasa m. 106
     visual: { kind: table, headers: [Genel seçime kalan, Yapılan seçim], rows: [[1 yıl ya da daha az, Cumhurbaşkanı ve TBMM], [1 yıldan fazla, Yalnızca Cumhurbaşkanı]], highlight: [1 yıl ya da daha az] }
   - id: nwkifkdw
@@ -216,8 +216,8 @@ cards:
     front: Daha sonraki bir tarih belirlenmemişse Cumhurbaşkanlığı kararnamesi ne zaman yürürlüğe girer?
     back: Resmî Gazete’de yayımlandığı gün
     explanation: Olağan dönem kararnameleri Meclis onayına sunulmaz; aynı yürürlük kuralı yönetmelikler için de geçerlidir.
-    trueStatement: Kararname kural olarak Resmî Gazete’de yayımlandığı gün yürürlüğe girer.
-    falseStatement: Kararname kural olarak TBMM’de onaylandığı gün yürürlüğe girer.
+    trueStatement: Cumhurbaşkanlığı kararnamesi kural olarak Resmî Gazete’de yayımlandığı gün yürürlüğe girer.
+    falseStatement: Cumhurbaşkanlığı kararnamesi kural olarak TBMM’de onaylandığı gün yürürlüğe girer.
     source: Anayasa m. 104
     visual: { kind: steps, steps: [Cumhurbaşkanı imzalar, Resmî Gazete’de yayımlanır, Aynı gün yürürlüğe girer], highlight: [Aynı gün yürürlüğe girer] }
   - id: rrvbq3ya
