@@ -646,7 +646,7 @@ cards:
     explanation: Başka bir birimin ya da kurumun katkısı gerekiyorsa süre otuz iş gününe çıkar.
     trueStatement: Bilgi edinme başvurusu kural olarak on beş iş gününde karşılanır.
     falseStatement: Bilgi edinme başvurusu kural olarak altmış iş gününde karşılanır.
-    source: 4982 s. K. m. 11
+    source: 4982 s. K. m. 11; 3071 s. K. m. 7; 6328 s. K. m. 20
     visual: { shared: applications, highlight: [Bilgi edinme] }
   - id: tzw1vwg4
     front: Anayasa’ya göre herkes, kamu giderlerini karşılamak üzere neye göre vergi ödemekle yükümlüdür?
