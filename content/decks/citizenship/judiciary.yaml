@@ -212,8 +212,8 @@ cards:
     front: Anayasa Mahkemesinin esastan ret kararından sonra aynı hüküm için kaç yıl geçmedikçe yeniden itiraz yoluna başvurulamaz?
     back: On yıl
     explanation: Süre, ret kararının Resmî Gazete’de yayımıyla başlar; usulden ret bu yasağı doğurmaz.
-    trueStatement: Esastan reddedilen hüküm için on yıl boyunca yeniden itiraz edilemez.
-    falseStatement: Esastan reddedilen hüküm için beş yıl sonra yeniden itiraz edilebilir.
+    trueStatement: Anayasa Mahkemesinin esastan ret kararından sonra aynı hükme on yıl boyunca itiraz edilemez.
+    falseStatement: Anayasa Mahkemesinin esastan ret kararından beş yıl sonra aynı hükme yeniden itiraz edilebilir.
     source: Anayasa m. 152
     visual: { kind: steps, steps: [İtiraz esastan reddedilir, Karar yayımlanır, Aynı hüküm için 10 yıl beklenir], highlight: [Aynı hüküm için 10 yıl beklenir] }
   - id: w26qukpm
