@@ -252,16 +252,16 @@ cards:
     front: Bir ay içinde özürsüz ya da izinsiz toplam kaç birleşim günü Meclise katılmayanın milletvekilliği düşürülebilir?
     back: Beş
     explanation: Durumu Başkanlık Divanı tespit eder; Genel Kurulda en az 301 oy gerekir.
-    trueStatement: Bir ayda özürsüz beş birleşim günü gelmeyenin üyeliği düşürülebilir.
-    falseStatement: Bir ayda özürsüz üç birleşim günü gelmeyenin üyeliği düşürülebilir.
+    trueStatement: Bir ayda özürsüz beş birleşim günü Meclise gelmeyen milletvekilinin üyeliği düşürülebilir.
+    falseStatement: Bir ayda özürsüz üç birleşim günü Meclise gelmeyen milletvekilinin üyeliği düşürülebilir.
     source: Anayasa m. 84
     visual: { kind: steps, steps: [Bir ayda 5 birleşim günü devamsızlık, Başkanlık Divanı tespit eder, Genel Kurul en az 301 oyla karar verir], highlight: [Bir ayda 5 birleşim günü devamsızlık] }
   - id: vqydwmvs
     front: Kesin hüküm giyen ya da kısıtlanan milletvekilinin üyeliği nasıl düşer?
     back: Mahkeme kararının Genel Kurula bildirilmesiyle
     explanation: Oylama yapılmaz; ortada bir Meclis kararı olmadığı için 85. maddedeki iptal yolu da işlemez.
-    trueStatement: Kesin hüküm giyenin üyeliği kararın Genel Kurula bildirilmesiyle düşer.
-    falseStatement: Kesin hüküm giyenin üyeliği Genel Kurulun gizli oyuyla düşer.
+    trueStatement: Kesin hüküm giyen milletvekilinin üyeliği kararın Genel Kurula bildirilmesiyle düşer.
+    falseStatement: Kesin hüküm giyen milletvekilinin üyeliği Genel Kurulun gizli oyuyla düşer.
     source: Anayasa m. 84, 85
     visual: { shared: membership, highlight: [Kesin hüküm ya da kısıtlanma] }
   - id: ww4mxncu
@@ -276,16 +276,16 @@ cards:
     front: Üyelikle bağdaşmayan bir görevi sürdürmekte ısrar eden milletvekili hakkında Genel Kurul hangi oylama biçimiyle karar verir?
     back: Gizli oyla
     explanation: Karar, yetkili komisyonun durumu tespit eden raporu üzerine alınır.
-    trueStatement: Bağdaşmayan görevde ısrar edenin üyeliği gizli oyla düşürülür.
-    falseStatement: Bağdaşmayan görevde ısrar edenin üyeliği açık oyla düşürülür.
+    trueStatement: Üyelikle bağdaşmayan görevde ısrar edenin milletvekilliği gizli oyla düşürülür.
+    falseStatement: Üyelikle bağdaşmayan görevde ısrar edenin milletvekilliği açık oyla düşürülür.
     source: Anayasa m. 82, 84
     visual: { shared: membership, highlight: [Bağdaşmayan işte ısrar] }
   - id: zq9z7wp5
     front: Milletvekili seçilebilmek için en az hangi öğrenim düzeyi aranır?
     back: İlkokul mezunu olmak
-    explanation: Okuryazar olmak yetmez; yükseköğrenim koşulu ise yalnızca Cumhurbaşkanı için vardır.
-    trueStatement: Milletvekili olmak için ilkokul mezunu olmak yeterlidir.
-    falseStatement: Milletvekili olmak için en az lise mezunu olmak gerekir.
+    explanation: Okuryazar olmak yetmez; Cumhurbaşkanı adayında ise yükseköğrenim aranır.
+    trueStatement: Milletvekili seçilmek için öğrenim koşulu en az ilkokul mezunu olmaktır.
+    falseStatement: Milletvekili seçilmek için öğrenim koşulu en az lise mezunu olmaktır.
     source: Anayasa m. 76
     visual: { shared: eligibility, highlight: [Öğrenim] }
   - id: ezvo3jx1
@@ -340,8 +340,8 @@ cards:
     front: TBMM’de boşalan üyelik sayısı kaça ulaşırsa ara seçimin üç ay içinde yapılmasına karar verilir?
     back: 30 (üye tam sayısının yüzde beşi)
     explanation: Bu durumda genel seçimin üzerinden otuz ay geçmesi beklenmez.
-    trueStatement: Üyeliklerin yüzde beşi boşalırsa üç ay içinde ara seçim kararlaştırılır.
-    falseStatement: Üyeliklerin yüzde ikisi boşalırsa üç ay içinde ara seçim kararlaştırılır.
+    trueStatement: TBMM üyeliklerinin yüzde beşi boşalırsa ara seçimin üç ay içinde yapılması kararlaştırılır.
+    falseStatement: TBMM üyeliklerinin yüzde ikisi boşalırsa ara seçimin üç ay içinde yapılması kararlaştırılır.
     source: Anayasa m. 78
     visual: { kind: formula, lines: ['600 · \frac{5}{100} = 30'], caption: Üye tam sayısının yüzde beşi }
   - id: axd1ee7r
