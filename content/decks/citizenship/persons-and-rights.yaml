@@ -318,8 +318,8 @@ cards:
     source: Öğreti
     visual: { kind: table, headers: [Tür, Örnek], rows: [[Kurucu, Alım hakkını kullanma], [Değiştirici, Ayıplı malda indirim isteme], [Bozucu, İstifa ve fesih]], highlight: [Bozucu] }
   - id: c5rat5kk
-    front: Denizde balık tutan kişi, balığın mülkiyetini hangi kazanma yoluyla edinir?
-    back: Aslen kazanma
+    front: Denizde balık tutan kişinin balığın mülkiyetini edinmesi, hakların kazanılma türlerinden hangisine örnektir?
+    back: Aslen kazanma (sahiplenme yoluyla)
     explanation: Hak kimseden geçmez, ilk kez o kişide doğar; satın almada ise önceki sahibinden geçer.
     trueStatement: Sahipsiz bir şeyi sahiplenmek hakkın aslen kazanılmasıdır.
     falseStatement: Sahipsiz bir şeyi sahiplenmek hakkın devren kazanılmasıdır.
@@ -513,8 +513,8 @@ cards:
     front: Çocuksuz ölen birinin eşi, ölenin ana ve babasıyla birlikte mirasçı olursa mirasın ne kadarını alır?
     back: Yarısını
     explanation: Birlikte mirasçı olduğu zümre uzaklaştıkça eşin payı büyür.
-    trueStatement: Eş, ölenin ana ve babasıyla birlikte mirasın yarısını alır.
-    falseStatement: Eş, ölenin ana ve babasıyla birlikte mirasın dörtte üçünü alır.
+    trueStatement: Ölenin ana ve babasıyla birlikte mirasçı olan eşin payı mirasın yarısıdır.
+    falseStatement: Ölenin ana ve babasıyla birlikte mirasçı olan eşin payı mirasın dörtte üçüdür.
     source: TMK m. 499
     visual: { shared: spouse-share, highlight: [Ana ve baba zümresi] }
   - id: bgegrzoy
