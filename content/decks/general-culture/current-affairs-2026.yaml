@@ -192,7 +192,7 @@ cards:
     visual: { shared: artemis, highlight: [Artemis II fırlatıldı] }
   - id: noxe9aai
     front: Türkiye, 2026’da uzay keşfine ilişkin ABD öncülüğündeki hangi belgeye katılan 71. ülke oldu?
-    back: Artemis Mutabakatı
+    back: Artemis Mutabakatı (Artemis Anlaşmaları)
     explanation: Katılımı Dışişleri Bakanlığı duyurdu. Belge, NASA’nın Ay programıyla aynı adı taşır.
     trueStatement: Türkiye’nin 2026’da katıldığı Artemis Mutabakatı uzayın keşfiyle ilgilidir.
     falseStatement: Türkiye’nin 2026’da katıldığı Artemis Mutabakatı kutup denizciliğiyle ilgilidir.
@@ -217,7 +217,7 @@ cards:
   - id: nfa90z4d
     front: Kasım 2025’te GÖKDOĞAN füzesiyle jet motorlu bir hava hedefini vuran Türk insansız savaş uçağı hangisidir?
     back: Bayraktar KIZILELMA
-    explanation: Sinop açıklarındaki testte ASELSAN’ın radarı ile TÜBİTAK SAGE’nin görüş ötesi füzesi kullanıldı.
+    explanation: Sinop’taki testte ASELSAN’ın radarı ile TÜBİTAK SAGE’nin hava-hava füzesi kullanıldı.
     trueStatement: KIZILELMA, 2025’te GÖKDOĞAN füzesiyle bir hava hedefini vurdu.
     falseStatement: KIZILELMA, 2025’te TAYFUN füzesiyle bir hava hedefini vurdu.
     source: 'Gazete Vatan, KIZILELMA haberi, 30 Kasım 2025'
@@ -297,7 +297,7 @@ cards:
   - id: r2mxj211
     front: 2025 Nobel Edebiyat Ödülü’nün sahibi László Krasznahorkai hangi ülkenin yazarıdır?
     back: Macaristan
-    explanation: Uzun cümleleri ve karanlık atmosferiyle tanınır. Gerekçede sanatın gücünü doğrulaması vurgulandı.
+    explanation: Ödül gerekçesinde, eserlerinin sanatın gücünü yeniden doğruladığı vurgulandı.
     trueStatement: 2025 Nobel Edebiyat Ödülü Macar bir yazara verildi.
     falseStatement: 2025 Nobel Edebiyat Ödülü Polonyalı bir yazara verildi.
     source: 'Khaleej Times, Nobel Edebiyat Ödülü haberi, 9 Ekim 2025'
@@ -345,7 +345,7 @@ cards:
   - id: hmid0up4
     front: Nisan 2026’da OPEC ve OPEC+ gruplarından ayrılacağını açıklayan Körfez ülkesi hangisidir?
     back: Birleşik Arap Emirlikleri
-    explanation: Karar 28 Nisan’da duyuruldu. İki grup da petrol ihracatçılarının üretim kotalarını belirler.
+    explanation: Petrol ihracatçısı ülkeleri bir araya getiren iki gruptan ayrılma kararı 28 Nisan’da duyuruldu.
     trueStatement: BAE, Nisan 2026’da OPEC’ten ayrılacağını açıkladı.
     falseStatement: Suudi Arabistan, Nisan 2026’da OPEC’ten ayrılacağını açıkladı.
     source: 'Wikipedia, Portal:Current events, 28 Nisan 2026'
@@ -401,7 +401,7 @@ cards:
   - id: c8082759
     front: 2025’teki BM İklim Değişikliği Konferansı’na (COP30) Brezilya’nın hangi kenti ev sahipliği yaptı?
     back: Belém
-    explanation: Amazon bölgesindeki Pará eyaletinde bulunan kent, konferansı kasım ayında ağırladı.
+    explanation: Pará eyaletindeki kent, konferansı kasım ayında ağırladı. Sonraki konferans Antalya’da yapıldı.
     trueStatement: COP30, 2025’te Belém’de toplandı.
     falseStatement: COP30, 2025’te Rio de Janeiro’da toplandı.
     source: 'Wikipedia, Portal:Current events, Kasım 2025, COP30’un açılışı'
