@@ -117,8 +117,8 @@ cards:
     front: Türk edebiyatının ilk psikolojik romanı sayılan Mehmet Rauf eseri hangisidir?
     back: Eylül
     explanation: Servetifünun döneminde yazılan roman Suat, Süreyya ve Necip’in iç dünyalarına odaklanır.
-    trueStatement: İlk psikolojik romanımız Mehmet Rauf’un “Eylül”üdür.
-    falseStatement: İlk psikolojik romanımız Mehmet Rauf’un “İntibah”ıdır.
+    trueStatement: Mehmet Rauf’un ilk psikolojik romanımız sayılan eseri “Eylül”dür.
+    falseStatement: Mehmet Rauf’un ilk psikolojik romanımız sayılan eseri “İntibah”tır.
     visual: { shared: early-novels, highlight: [Eylül] }
   - id: uosg1q7h
     front: Batılı anlamda ilk Türk tiyatro eseri sayılan “Şair Evlenmesi”ni kim yazmıştır?
@@ -235,7 +235,7 @@ cards:
   - id: ioib8fyb
     front: “Sessiz Gemi” ve “Süleymaniye’de Bayram Sabahı” şiirleri kime aittir?
     back: Yahya Kemal Beyatlı
-    explanation: İstanbul’u ve tarihi aruzla işledi. Şiirleri ölümünden sonra kitaplaştırıldı.
+    explanation: İstanbul’u ve tarihi aruzla işledi. İki şiir de ölümünden sonra basılan “Kendi Gök Kubbemiz” kitabındadır.
     trueStatement: “Sessiz Gemi” Yahya Kemal Beyatlı’nın şiiridir.
     falseStatement: “Sessiz Gemi” Ahmet Haşim’in şiiridir.
     visual: { shared: poets, highlight: [Kendi Gök Kubbemiz] }
