@@ -188,7 +188,7 @@ cards:
   - id: rme0vwjb
     front: Dört yılda bir, kırk yaşını aşmamış araştırmacılara verilen Fields Madalyası hangi alanın ödülüdür?
     back: Matematik
-    explanation: Bu alanda Nobel verilmez. Madalyayı alan ilk kadın, 2014’te İranlı Meryem Mirzakhani oldu.
+    explanation: Bu alanda Nobel verilmez. Madalyayı alan ilk kadın, 2014’te İranlı Meryem Mirzahani oldu.
     trueStatement: Fields Madalyası matematik alanında verilir.
     falseStatement: Fields Madalyası mimarlık alanında verilir.
     visual: { kind: table, headers: [Ödül, Alan], rows: [[Fields, Matematik], [Pritzker, Mimarlık], [Turing, Bilgisayar bilimi], [Grammy, Müzik]], highlight: [Fields] }
