@@ -14,6 +14,7 @@ import type { TabParamList } from './types';
 const TAB_EMOJIS: Record<keyof TabParamList, EmojiName> = {
   Home: 'house',
   Decks: 'books',
+  Score: 'bullseye',
   Settings: 'gear',
 };
 

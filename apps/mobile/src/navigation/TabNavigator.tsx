@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DeckListScreen } from '@/features/decks/DeckListScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
+import { ScoreScreen } from '@/features/score/ScoreScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Decks" component={DeckListScreen} />
+      <Tab.Screen name="Score" component={ScoreScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -6,6 +6,7 @@ import type { ReviewOptions } from '@/features/review/reviewQueue';
 export type TabParamList = {
   Home: undefined;
   Decks: undefined;
+  Score: undefined;
   Settings: undefined;
 };
 
@@ -13,6 +14,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Deck: { deckId: string };
+  MockExams: undefined;
   Review: ReviewOptions;
   Sources: undefined;
 };

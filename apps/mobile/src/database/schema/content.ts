@@ -125,3 +125,5 @@ export const focusTracks = sqliteTable('focus_tracks', {
 export type Subject = typeof subjects.$inferSelect;
 export type Deck = typeof decks.$inferSelect;
 export type Card = typeof cards.$inferSelect;
+export type ScoreCoefficients = typeof scoreCoefficients.$inferSelect;
+export type PlacementRow = typeof placementRows.$inferSelect;

@@ -7,14 +7,12 @@ import { Banner } from '@/components/Banner';
 import { Mascot } from '@/components/Mascot';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
-import { CLOCK_REFRESH_INTERVAL_MS } from '@/features/scheduling/queries';
-import { getExamCountdown } from '@/features/settings/examCountdown';
+import { useExamCountdown } from '@/features/settings/useExamCountdown';
 import { ExamDatePicker } from '@/features/settings/ExamDatePicker';
 import { useProfile, useUpdateProfile } from '@/features/settings/useSettings';
 import { useFormatters } from '@/i18n/formatters';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { radius, spacing } from '@/theme/tokens';
-import { useNow } from '@/utils/useNow';
 
 interface BannerText {
   caption: string;
@@ -22,10 +20,10 @@ interface BannerText {
   pill: string;
 }
 
-function useBannerText(examDate: string | null): BannerText {
+function useBannerText(isOnTrack: boolean): BannerText {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const countdown = getExamCountdown(examDate, useNow(CLOCK_REFRESH_INTERVAL_MS));
+  const countdown = useExamCountdown();
   switch (countdown.kind) {
     case 'unset':
       return {
@@ -49,19 +47,19 @@ function useBannerText(examDate: string | null): BannerText {
       return {
         caption: t('home.untilExam'),
         headline: t('common.days', { count: countdown.dayCount }),
-        pill: formatDate(countdown.examDate),
+        pill: isOnTrack ? t('examPlan.onTrack') : formatDate(countdown.examDate),
       };
   }
 }
 
 const SHORT_HEADLINE_LENGTH = 9;
 
-export function CountdownBanner(): ReactElement {
+export function CountdownBanner({ isOnTrack }: { isOnTrack: boolean }): ReactElement {
   const styles = useStyles();
   const { examDate } = useProfile();
   const updateProfile = useUpdateProfile();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { caption, headline, pill } = useBannerText(examDate);
+  const { caption, headline, pill } = useBannerText(isOnTrack);
   const isNarrow = useWindowDimensions().width < 360;
   const largeVariant = isNarrow ? 'display' : 'hero';
   return (

@@ -2,7 +2,11 @@ import { sortBy } from 'es-toolkit/array';
 
 import type { QueryRunner } from '@/database/database';
 import { loadTodaysCards } from '@/features/scheduling/dueCards';
-import { loadNewCardAllowance, loadNewCardIds } from '@/features/scheduling/newCards';
+import {
+  getNewCardAllowance,
+  loadNewCardIds,
+  loadStartedTodayCount,
+} from '@/features/scheduling/newCards';
 import { predictRecall } from '@/features/scheduling/scheduler';
 import type { StudyScope } from '@/features/scheduling/studyScope';
 import type { Profile } from '@/features/settings/profile';
@@ -31,7 +35,8 @@ export async function buildReviewQueue(
   now: number,
 ): Promise<ReviewQueue> {
   const { learningCards, reviewCards } = await loadTodaysCards(db, profile, now, options);
-  const newCardLimit = options.newCardLimit ?? (await loadNewCardAllowance(db, profile, now));
+  const newCardLimit =
+    options.newCardLimit ?? getNewCardAllowance(profile, await loadStartedTodayCount(db, now));
   const reviewCardIds = reviewCards
     .map((card) => ({ cardId: card.cardId, recall: predictRecall(card, now) }))
     .sort((a, b) => a.recall - b.recall)

@@ -10,12 +10,8 @@ import { getDayStart } from '@/utils/time';
 import { interleaveNewCards, type SubjectCandidates } from './newCardOrder';
 import { buildDeckFilter, type StudyScope } from './studyScope';
 
-/** Returns how many more new cards today's limit allows. Logs of every device count. */
-export async function loadNewCardAllowance(
-  db: QueryRunner,
-  profile: Profile,
-  now: number,
-): Promise<number> {
+/** Returns how many cards had their first rating today. Logs of every device count. */
+export async function loadStartedTodayCount(db: QueryRunner, now: number): Promise<number> {
   const todayStart = getDayStart(now);
   const earlierLogs = alias(reviewLogs, 'earlier_logs');
   const hasEarlierLog = db
@@ -33,7 +29,12 @@ export async function loadNewCardAllowance(
       ),
     )
     .get();
-  return Math.max(0, profile.newPerDay - (started?.cardCount ?? 0));
+  return started?.cardCount ?? 0;
+}
+
+/** Returns how many more new cards today's limit allows. */
+export function getNewCardAllowance(profile: Profile, startedTodayCount: number): number {
+  return Math.max(0, profile.newPerDay - startedTodayCount);
 }
 
 /** Returns the next `limit` new cards of `scope`, leaving out paused decks. */

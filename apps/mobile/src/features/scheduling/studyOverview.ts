@@ -9,7 +9,7 @@ import type { Profile } from '@/features/settings/profile';
 import { getDayStart } from '@/utils/time';
 
 import { loadTodaysCards } from './dueCards';
-import { loadNewCardAllowance } from './newCards';
+import { getNewCardAllowance, loadStartedTodayCount } from './newCards';
 import { buildDeckFilter } from './studyScope';
 
 const EXTRA_NEW_CARD_COUNT = 10;
@@ -32,6 +32,7 @@ export interface StudyOverview {
   overdueCount: number;
   /** Learning cards whose step has not ended yet. */
   waitingCount: number;
+  startedTodayCount: number;
   newCardAllowance: number;
 }
 
@@ -72,6 +73,7 @@ export async function loadStudyOverview(
   const { learningCards, reviewCards } = await loadTodaysCards(db, profile, now);
   const dueLearningCards = learningCards.filter((card) => card.due <= now);
   const dueCounts = countBy([...dueLearningCards, ...reviewCards], (card) => card.deckId);
+  const startedTodayCount = await loadStartedTodayCount(db, now);
   const todayStart = getDayStart(now);
   return {
     decks: deckRows.map(({ deck, ...progress }) => ({
@@ -84,6 +86,7 @@ export async function loadStudyOverview(
     reviewCount: reviewCards.length,
     overdueCount: reviewCards.filter((card) => card.due < todayStart).length,
     waitingCount: learningCards.length - dueLearningCards.length,
-    newCardAllowance: await loadNewCardAllowance(db, profile, now),
+    startedTodayCount,
+    newCardAllowance: getNewCardAllowance(profile, startedTodayCount),
   };
 }

@@ -6,6 +6,7 @@ import { ListGroup, ListRow } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { BackHeader } from '@/components/ScreenHeader';
 import { showToast } from '@/components/Toast';
+import { CoefficientSources } from '@/features/score/CoefficientSources';
 
 import { Disclaimer } from './Disclaimer';
 
@@ -35,6 +36,7 @@ export function SourcesScreen(): ReactElement {
   return (
     <Screen header={<BackHeader title={t('sources.title')} />}>
       <Disclaimer />
+      <CoefficientSources />
       <ListGroup title={t('sources.sources')}>
         {SOURCES.map(({ name, descriptionKey, url }) => (
           <ListRow

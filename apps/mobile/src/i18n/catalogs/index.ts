@@ -1,10 +1,14 @@
 export { common } from './common';
 export { content } from './content';
 export { decks } from './decks';
+export { examPlan } from './examPlan';
 export { home } from './home';
 export { levels } from './levels';
+export { mockExams } from './mockExams';
 export { onboarding } from './onboarding';
+export { placement } from './placement';
 export { review } from './review';
+export { score } from './score';
 export { settings } from './settings';
 export { sources } from './sources';
 export { streak } from './streak';

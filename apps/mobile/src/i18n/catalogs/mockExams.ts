@@ -1,0 +1,36 @@
+import { defineCatalog } from '../defineCatalog';
+
+export const mockExams = defineCatalog({
+  tr: {
+    title: 'Denemeler',
+    save: 'Deneme olarak kaydet',
+    date: 'Denemenin tarihi',
+    saved: 'Deneme kaydedildi.',
+    emptyTitle: 'Henüz deneme yok',
+    emptyMessage: 'Netlerini girip kaydet; puanının nasıl değiştiğini burada izle.',
+    trendTitle: 'Tahminî {{level}} puanın',
+    trendNeedsMore: 'Bir deneme daha kaydedince gidişatın burada çizilecek.',
+    listTitle: 'Netler ve tahminî puanlar',
+    nets: '{{level}} · GY {{aptitude}} · GK {{culture}}',
+    deleteEntry: '{{date}} denemesini sil',
+    deleteTitle: 'Deneme silinsin mi?',
+    deleteMessage: '{{date}} tarihli deneme kalıcı olarak silinir.',
+    delete: 'Sil',
+  },
+  en: {
+    title: 'Mock exams',
+    save: 'Save as mock exam',
+    date: 'Date of the mock exam',
+    saved: 'Mock exam saved.',
+    emptyTitle: 'No mock exams yet',
+    emptyMessage: 'Enter and save your nets to follow your score here.',
+    trendTitle: 'Your estimated {{level}} score',
+    trendNeedsMore: 'Save one more mock exam to see your trend here.',
+    listTitle: 'Nets and estimated scores',
+    nets: '{{level}} · Aptitude {{aptitude}} · Culture {{culture}}',
+    deleteEntry: 'Delete the mock exam of {{date}}',
+    deleteTitle: 'Delete this mock exam?',
+    deleteMessage: 'The mock exam of {{date}} will be deleted permanently.',
+    delete: 'Delete',
+  },
+});
