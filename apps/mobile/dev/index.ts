@@ -5,7 +5,10 @@ import { Platform } from 'react-native';
 
 import { createBrowserServices } from './createBrowserServices';
 import { createPhoneServices } from './createPhoneServices';
+import { VisualGallery } from './VisualGallery';
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
 
-registerRootComponent(() => createElement(App, { services }));
+const isGallery = Platform.OS === 'web' && location.pathname === '/visuals';
+
+registerRootComponent(isGallery ? VisualGallery : () => createElement(App, { services }));

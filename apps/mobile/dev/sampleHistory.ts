@@ -1,5 +1,3 @@
-import { range } from 'es-toolkit/math';
-
 import type { Database } from '@/database/database';
 import { cardStates, reviewLogs, studySessions } from '@/database/schema/progress';
 import type { CardState, Rating, ReviewLog, StudySession } from '@/database/schema/progress';
@@ -8,6 +6,7 @@ import { loadNewCardIds } from '@/features/scheduling/newCards';
 import { applyRating } from '@/features/scheduling/scheduler';
 import { DEFAULT_PROFILE } from '@/features/settings/profile';
 import { getDayStart, HOUR_MS, toLocalDate } from '@/utils/time';
+import { range } from 'es-toolkit/math';
 
 import { createSeededRandom } from './seededRandom';
 

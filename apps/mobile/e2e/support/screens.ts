@@ -4,7 +4,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import { type AppDriver, expect, test } from './app';
 
-const OUTPUT_DIRECTORY = resolve(__dirname, '../../../../screenshots');
+export const OUTPUT_DIRECTORY = resolve(__dirname, '../../../../screenshots');
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },

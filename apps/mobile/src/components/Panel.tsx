@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { AccentName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -8,16 +8,11 @@ import { borderWidth, radius, spacing } from '@/theme/tokens';
 import { Column, type StackProps } from './Stack';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export function usePanelStyle(accent?: AccentName): ViewStyle {
+export function usePanelStyle(accent?: AccentName): StyleProp<ViewStyle> {
   const { colors } = useTheme();
-  return {
-    backgroundColor: accent ? colors[accent].tint : colors.surface,
-    borderColor: accent ? colors[accent].edge : colors.border,
-    borderWidth: borderWidth.side,
-    borderBottomWidth: borderWidth.bottom,
-    borderRadius: radius.panel,
-    padding: spacing.lg,
-  };
+  const backgroundColor = accent ? colors[accent].tint : colors.surface;
+  const borderColor = accent ? colors[accent].edge : colors.border;
+  return [styles.panel, { backgroundColor, borderColor }];
 }
 
 export function Panel({
@@ -28,8 +23,6 @@ export function Panel({
   return <Column gap="md" style={[usePanelStyle(accent), style]} {...stackProps} />;
 }
 
-const PRESSED_STYLE: ViewStyle = { opacity: 0.8, transform: [{ translateY: 2 }] };
-
 export function TouchablePanel({
   accent,
   style,
@@ -38,8 +31,18 @@ export function TouchablePanel({
   return (
     <Touchable
       style={[usePanelStyle(accent), style]}
-      pressedStyle={PRESSED_STYLE}
+      pressedStyle={styles.pressed}
       {...touchableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  panel: {
+    borderWidth: borderWidth.side,
+    borderBottomWidth: borderWidth.bottom,
+    borderRadius: radius.panel,
+    padding: spacing.lg,
+  },
+  pressed: { opacity: 0.8, transform: [{ translateY: 2 }] },
+});

@@ -1,8 +1,7 @@
+import { DAY_MS } from '@/utils/time';
 import { createTestRuntime } from '@testing/createTestRuntime';
 import { buildDeckContent } from '@testing/factories';
 import { parseTime, rateCardAt } from '@testing/progress';
-
-import { DAY_MS } from '@/utils/time';
 
 import { loadReadiness } from './readiness';
 

@@ -56,8 +56,8 @@ export function searchInstitutions(rows: PlacementRow[], query: string): Placeme
 export function analyzePlacements(rows: PlacementRow[], score: number): PlacementAnalysis {
   const lowestScore = Math.min(rows.at(-1)?.minScore ?? score, MAX_SCORE - AXIS_STEP);
   const axisStart = Math.floor(lowestScore / AXIS_STEP) * AXIS_STEP;
-  const bins = range(axisStart, MAX_SCORE, BIN_WIDTH).map((start) => ({
-    start,
+  const bins = range((MAX_SCORE - axisStart) / BIN_WIDTH).map((index) => ({
+    start: axisStart + index * BIN_WIDTH,
     postCount: 0,
     reachedPostCount: 0,
   }));
