@@ -575,7 +575,7 @@ cards:
     explanation: Şekeri alınan posa ucuz bir yemdir; yaş hâlde uzağa taşınması ekonomik değildir.
     trueStatement: Pancar küspesi şeker fabrikaları çevresinde besiciliği geliştirir.
     falseStatement: Pancar küspesi şeker fabrikaları çevresinde arıcılığı geliştirir.
-    visual: { kind: steps, steps: [Pancar fabrikada işlenir, Küspe artar, Sığır yemi olur, Besicilik gelişir], highlight: [Küspe artar] }
+    visual: { kind: steps, steps: [Pancar fabrikada işlenir, Geriye küspe kalır, Sığır yemi olur, Besicilik gelişir], highlight: [Geriye küspe kalır] }
   - id: j609my8z
     front: Kümes hayvancılığının büyük kentlere yakın illerde yoğunlaşmasının temel nedeni nedir?
     back: Tüketim pazarına yakınlık
@@ -631,7 +631,7 @@ cards:
     explanation: Sonbahar ve kışın büyük sürüler oluşturur; bir bölümü balık unu ve yağına işlenir.
     trueStatement: 2023’te en çok avlanan deniz balığımız hamsiydi.
     falseStatement: 2023’te en çok avlanan deniz balığımız levrekti.
-    visual: { kind: comparison, columns: [{ title: Avcılıkta öne çıkan, items: [Hamsi, Çaça, İstavrit] }, { title: Çiftlikte öne çıkan, items: [Levrek, Çipura, Alabalık] }], highlight: [Avcılıkta öne çıkan] }
+    visual: { kind: comparison, columns: [{ title: Avcılıkta öne çıkan, items: [Hamsi, Çaça, Sardalya] }, { title: Çiftlikte öne çıkan, items: [Levrek, Çipura, Alabalık] }], highlight: [Avcılıkta öne çıkan] }
   - id: omvgutgn
     front: Çipura ve levrek çiftliklerinin Muğla ve İzmir kıyılarında toplanmasını hangi kıyı özelliği kolaylaştırmıştır?
     back: Korunaklı koy ve körfezlerin çokluğu

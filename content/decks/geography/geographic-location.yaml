@@ -18,7 +18,7 @@ sharedVisuals:
       - [Güneş ışını açısı, Küçülür]
       - [Öğle gölgesi, Uzar]
       - [Çizgisel hız, Azalır]
-      - [Alacakaranlık, Uzar]
+      - [Alaca karanlık, Uzar]
       - [Yer çekimi, Artar]
       - [Meridyen aralığı, Daralır]
       - [Gece–gündüz farkı, Artar]
@@ -235,12 +235,12 @@ cards:
     falseStatement: Çizgisel hız Zonguldak’ta Antalya’dakinden fazladır.
     visual: { shared: northward, highlight: [Çizgisel hız] }
   - id: mzsr03yu
-    front: Adana, Konya ve Samsun’dan hangisinde alacakaranlık süresi en uzundur?
+    front: Adana, Konya ve Samsun’dan hangisinde alaca karanlık süresi en uzundur?
     back: Samsun
     explanation: Kuzeyde Güneş ufkun altına daha eğik bir yolla indiğinden tan ve gurup daha uzun sürer.
-    trueStatement: Samsun’da alacakaranlık Adana’dakinden uzun sürer.
-    falseStatement: Adana’da alacakaranlık Samsun’dakinden uzun sürer.
-    visual: { kind: map, provinces: [Samsun, Konya, Adana], caption: Kuzeye gidildikçe alacakaranlık uzar }
+    trueStatement: Samsun’da alaca karanlık Adana’dakinden uzun sürer.
+    falseStatement: Adana’da alaca karanlık Samsun’dakinden uzun sürer.
+    visual: { kind: map, provinces: [Samsun, Konya, Adana], caption: Kuzeye gidildikçe alaca karanlık uzar }
   - id: ucrew2h5
     front: Deniz seviyesindeki yer çekiminin Sinop’ta Mersin’dekinden fazla olması Dünya’nın hangi şekliyle ilgilidir?
     back: Kutuplardan basık (geoit) şekli

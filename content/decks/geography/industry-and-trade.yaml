@@ -271,13 +271,13 @@ cards:
     trueStatement: İlk şeker fabrikalarımız Alpullu ve Uşak’ta kurulmuştur.
     falseStatement: İlk şeker fabrikalarımız Turhal ve Erzurum’da kurulmuştur.
     visual: { kind: map, markers: [{ label: Alpullu, lat: 41.37, lon: 27.14 }, { label: Uşak, lat: 38.68, lon: 29.41 }] }
-  - id: rbwkqxj0
-    front: Edirne ve Tekirdağ’daki bitkisel yağ fabrikaları en çok hangi yerel ürünü işler?
-    back: Ayçiçeği
-    explanation: Ergene Havzası’ndaki geniş ekim alanları, yağ sanayisini ham maddenin yakınına çekmiştir.
-    trueStatement: Trakya’daki yağ fabrikaları ağırlıkla ayçiçeği işler.
-    falseStatement: Trakya’daki yağ fabrikaları ağırlıkla pamuk çiğidi işler.
-    visual: { kind: map, caption: Ayçiçeği yağı sanayisi, provinces: [Edirne, Tekirdağ, Kırklareli] }
+  - id: hwb9pjyf
+    front: Kocaeli’de Osmanlı sarayı için kurulan dokuma fabrikasıyla gelişen, ipek halılarıyla ünlü yer neresidir?
+    back: Hereke
+    explanation: Çok sık düğümlü halıları elde dokunur. Milas, Bünyan ve Isparta da geleneksel el halıcılığı merkezleridir.
+    trueStatement: Kocaeli’nin ipek halılarıyla ünlü yeri Hereke’dir.
+    falseStatement: Kocaeli’nin ipek halılarıyla ünlü yeri Dilovası’dır.
+    visual: { kind: map, provinces: [Kocaeli], markers: [{ label: Hereke, lat: 40.79, lon: 29.62 }] }
   - id: lfygvg8f
     front: Ayvalık ve Edremit çevresinde ham maddeye bağlı olarak gelişen başlıca gıda sanayisi hangisidir?
     back: Zeytinyağı sanayisi
@@ -306,13 +306,13 @@ cards:
     trueStatement: İstanbul’da hazır giyim, pazar ve iş gücü sayesinde gelişmiştir.
     falseStatement: İstanbul’da hazır giyim, pamuk tarlalarına yakınlık sayesinde gelişmiştir.
     visual: { shared: location-factors, highlight: [İstanbul hazır giyim] }
-  - id: zqwfv2su
-    front: Gül yağı fabrikalarının toplandığı il hangisidir?
-    back: Isparta
-    explanation: Sabah toplanan çiçekler aynı gün damıtılır; elde edilen yağ parfüm sanayisi için ihraç edilir.
-    trueStatement: Gül yağı sanayisinin merkezi Isparta’dır.
-    falseStatement: Gül yağı sanayisinin merkezi Niğde’dir.
-    visual: { kind: map, caption: Gül yağı sanayisinin merkezi, provinces: [Isparta] }
+  - id: rtclfcmm
+    front: İzmit Körfezi’nin güney kıyısında, denizaltı da yapılan askerî tersanesiyle tanınan ilçe hangisidir?
+    back: Gölcük (Kocaeli)
+    explanation: Korunaklı körfez, donanma üssü ve gemi yapımı için elverişlidir; özel tersaneler ise Tuzla ve Yalova’da toplanır.
+    trueStatement: Gölcük, askerî tersanesiyle tanınır.
+    falseStatement: Kandıra, askerî tersanesiyle tanınır.
+    visual: { kind: map, provinces: [Kocaeli], markers: [{ label: Gölcük, lat: 40.71, lon: 29.82 }] }
   - id: dlfjcojn
     front: Paşabahçe, Lüleburgaz ve Mersin’de fabrikaları kurulan, kuvars kumu ile soda kullanan sanayi kolu hangisidir?
     back: Cam sanayisi

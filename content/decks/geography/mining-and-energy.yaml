@@ -93,7 +93,7 @@ cards:
   - id: a4ygaxg5
     front: Alüminyumun ham maddesi olan cevher hangisidir?
     back: Boksit
-    explanation: Başlıca yatakları Toroslar’da, Seydişehir ve Akseki çevresindedir. Alüminyum hafif olduğu için uçak yapımında kullanılır.
+    explanation: Başlıca yatakları Toroslarda, Seydişehir ve Akseki çevresindedir. Alüminyum hafif olduğu için uçak yapımında kullanılır.
     trueStatement: Alüminyum, boksit cevherinden elde edilir.
     falseStatement: Alüminyum, barit cevherinden elde edilir.
     visual: { shared: metal-uses, highlight: [Boksit] }

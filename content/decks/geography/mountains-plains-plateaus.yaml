@@ -135,7 +135,7 @@ cards:
   - id: y36x610i
     front: Ortalama yükseltisi en fazla olan coğrafi bölge hangisidir?
     back: Doğu Anadolu
-    explanation: Bölgede ovaların birçoğu bile batıdaki dağların doruklarından daha yüksektedir.
+    explanation: Bölgede Erzurum Ovası gibi düzlükler bile batıdaki birçok dağın doruğundan yüksektedir.
     trueStatement: Ortalama yükseltisi en fazla olan bölge Doğu Anadolu’dur.
     falseStatement: Ortalama yükseltisi en fazla olan bölge Karadeniz’dir.
     visual: { kind: map, provinces: [Erzurum, Kars, Ardahan, Ağrı, Van, Hakkâri, Bitlis, Muş, Bingöl], caption: Doğu Anadolu’nun yüksek illeri }
@@ -196,9 +196,9 @@ cards:
     falseStatement: İki Menderes grabeni arasında Yunt Dağı uzanır.
     visual: { kind: steps, steps: [Bozdağlar, Küçük Menderes grabeni, Aydın Dağları, Büyük Menderes grabeni, Menteşe Dağları], highlight: [Aydın Dağları], caption: Kuzeyden güneye sıralanış }
   - id: zyw9tpun
-    front: İskenderun Körfezi ile Amik Ovası arasında yükselen horst hangisidir?
+    front: İskenderun Körfezi ile Amik Ovası arasında yükselen ve kırık dağ sayılan sıra hangisidir?
     back: Nur (Amanos) Dağları
-    explanation: Ege dışındaki kırık dağların başlıca örneğidir; üzerinde Belen Geçidi bulunur.
+    explanation: Ege dışındaki horstların başlıca örneği kabul edilir; üzerinde Belen Geçidi bulunur.
     trueStatement: Amik Ovası’nın batısında Nur Dağları yükselir.
     falseStatement: Amik Ovası’nın batısında Bolkar Dağları yükselir.
     visual: { kind: map, provinces: [Hatay], paths: [{ label: Nur Dağları, style: range, points: [[36.25, 35.9], [36.6, 36.27], [37.0, 36.42], [37.35, 36.65]] }] }
@@ -331,7 +331,7 @@ cards:
   - id: xf5ep1wa
     front: Kastamonu ile Çankırı arasında yükselen kıvrım dağı hangisidir?
     back: Ilgaz Dağı
-    explanation: Batı Karadeniz’in en yüksek kütlesidir; Küre Dağları’nın güneyinde kalır.
+    explanation: Batı Karadeniz’in en yüksek kütlesidir; İç Anadolu’ya giden ana yol onu aynı adlı geçit ve tünelle aşar.
     trueStatement: Kastamonu ile Çankırı arasında Ilgaz Dağı yükselir.
     falseStatement: Kastamonu ile Çankırı arasında Munzur Dağı yükselir.
     visual: { kind: map, provinces: [Kastamonu, Çankırı], markers: [{ label: Ilgaz, lat: 41.1, lon: 33.87, shape: peak }] }
@@ -727,13 +727,13 @@ cards:
     trueStatement: Volkanik topraklar mineralce zengin olduğu için verimlidir.
     falseStatement: Volkanik topraklar tuzca zengin olduğu için verimlidir.
     visual: { kind: steps, steps: [Lav ve tüfler birikir, Ayrışmayla mineraller açığa çıkar, Verimli toprak oluşur], highlight: [Ayrışmayla mineraller açığa çıkar] }
-  - id: wkmf66z4
-    front: Tatvan yakınındaki volkanla aynı adı taşıyan, dev heykelli ve volkanik olmayan dağ hangi ildedir?
-    back: Adıyaman
-    explanation: Kommagene anıtlarının bulunduğu Nemrut, Güneydoğu Torosların kalkerli bir parçasıdır.
-    trueStatement: Bitlis’teki Nemrut volkanik, Adıyaman’daki Nemrut kıvrım dağıdır.
-    falseStatement: Adıyaman’daki Nemrut volkanik, Bitlis’teki Nemrut kıvrım dağıdır.
-    visual: { kind: map, markers: [{ label: Nemrut (Adıyaman), lat: 37.98, lon: 38.74, shape: peak }, { label: Nemrut (Bitlis), lat: 38.65, lon: 42.23, shape: peak }] }
+  - id: oxvafq8a
+    front: Van–Ağrı sınırında, Çaldıran ile Doğubayazıt arasında yükselen yayvan volkan hangisidir?
+    back: Tendürek Dağı
+    explanation: Akıcı lavları geniş alana yayılmıştır; kraterinden bugün de sıcak gaz ve buhar çıkar.
+    trueStatement: Çaldıran ile Doğubayazıt arasında Tendürek volkanı yükselir.
+    falseStatement: Çaldıran ile Doğubayazıt arasında Melendiz volkanı yükselir.
+    visual: { kind: map, provinces: [Van, Ağrı], markers: [{ label: Tendürek, lat: 39.36, lon: 43.87, shape: peak }] }
   - id: hud7h3n1
     front: Denizli’de yükselen, Ege Bölgesi’nin en yüksek dağı hangisidir?
     back: Honaz Dağı

@@ -109,7 +109,7 @@ cards:
     falseStatement: Depremin büyüklüğü binaların sağlamlığına göre değişir.
     visual: { kind: comparison, columns: [{ title: Büyüklük, items: [Açığa çıkan enerji, Aletle ölçülür] }, { title: Şiddet, items: [Yüzeydeki etki, Gözlemle belirlenir] }], highlight: [Şiddet] }
   - id: mfppahjy
-    front: Deprem odağının yeryüzündeki en yakın noktasına ne denir?
+    front: Yeryüzünde deprem odağına en yakın olan noktaya ne denir?
     back: Merkez üssü (episantr)
     explanation: Kırılmanın yer içinde başladığı nokta odaktır (hiposantr); bu nokta onun tam üzerindedir.
     trueStatement: Odağın tam üzerindeki yüzey noktası episantrdır.
@@ -267,7 +267,7 @@ cards:
     back: Hortum
     explanation: Ilık deniz üzerine soğuk hava geldiğinde gelişen fırtına bulutlarından doğar.
     trueStatement: Hortumlar Akdeniz kıyılarındaki seralara zarar verir.
-    falseStatement: Tropikal tayfunlar her yaz Akdeniz kıyılarımızı vurur.
+    falseStatement: Hortumlar Türkiye’de yalnızca iç kesimlerde görülür.
     visual: { kind: map, provinces: [Antalya, Mersin], caption: Hortumun sık görüldüğü kıyılar }
   - id: ukcgx1c6
     front: Türkiye’de afet yönetimini koordine etmek üzere 2009’da kurulan kurum hangisidir?

@@ -19,7 +19,7 @@ sharedVisuals:
   growth:
     kind: barChart
     unit: binde
-    bars: [{ label: 1935–1940, value: 17 }, { label: 1940–1945, value: 10.6 }, { label: 1945–1950, value: 21.7 }, { label: 1955–1960, value: 28.5 }, { label: 1990–2000, value: 18.3 }]
+    bars: [{ label: 1927–1935, value: 21.1 }, { label: 1940–1945, value: 10.6 }, { label: 1945–1950, value: 21.7 }, { label: 1955–1960, value: 28.5 }, { label: 1990–2000, value: 18.3 }]
     caption: Sayım dönemlerinde yıllık nüfus artış hızı
   ageGroups:
     kind: barChart
@@ -755,13 +755,13 @@ cards:
     trueStatement: Türkiye’nin ilk sakin şehri Seferihisar’dır.
     falseStatement: Türkiye’nin ilk sakin şehri Halfeti’dir.
     visual: { kind: map, provinces: [İzmir], markers: [{ label: Seferihisar, lat: 38.2, lon: 26.84 }] }
-  - id: mcrnspfz
-    front: Konya’nın Çumra ilçesindeki, bitişik evlerine damdan girilen Neolitik yerleşme hangisidir?
-    back: Çatalhöyük
-    explanation: İlk çiftçiler su ve verimli toprak nedeniyle Çarşamba Çayı’nın yelpazesine yerleşmiştir.
-    trueStatement: Neolitik Çatalhöyük yerleşmesi Konya’dadır.
+  - id: esrfdert
+    front: Anadolu’nun ilk tarım köylerinden olan, Diyarbakır’ın Ergani ilçesindeki Neolitik yerleşme hangisidir?
+    back: Çayönü
+    explanation: Yukarı Dicle havzasında su, av hayvanı ve yabani tahılın bir arada bulunması yerleşik yaşamı kolaylaştırmıştır.
+    trueStatement: Neolitik Çayönü yerleşmesi Diyarbakır’dadır.
     falseStatement: Neolitik Çayönü yerleşmesi Konya’dadır.
-    visual: { kind: map, provinces: [Konya], markers: [{ label: Çatalhöyük, lat: 37.67, lon: 32.83 }] }
+    visual: { kind: map, provinces: [Diyarbakır], markers: [{ label: Çayönü, lat: 38.22, lon: 39.73 }] }
   - id: d6cml601
     front: Doğu Anadolu’nun büyük kentleri genellikle hangi yer şeklinin kenarında kurulmuştur?
     back: Çöküntü ovalarının

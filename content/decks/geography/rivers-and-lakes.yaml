@@ -595,7 +595,7 @@ cards:
   - id: lqubumd0
     front: Bolu’nun Mudurnu ilçesinde, ormanlarla çevrili ve kendine özgü alabalığıyla tanınan set gölü hangisidir?
     back: Abant Gölü
-    explanation: Kuzey Anadolu Fayı kuşağındaki bir vadinin önü kayan kütleyle kapanmıştır.
+    explanation: Kuzey Anadolu Fayı kuşağındadır; Tortum ve Sera gibi heyelan set gölleri arasında sayılır.
     trueStatement: Abant Gölü Bolu’da bir set gölüdür.
     falseStatement: Abant Gölü Bolu’da bir kaldera gölüdür.
     visual: { kind: map, provinces: [Bolu], markers: [{ label: Abant Gölü, lat: 40.61, lon: 31.28, shape: lake }] }

@@ -62,13 +62,13 @@ cards:
     trueStatement: GAP’ın barajları Fırat ve Dicle havzalarındadır.
     falseStatement: GAP’ın barajları Seyhan ve Ceyhan havzalarındadır.
     visual: { kind: map, paths: [{ label: Fırat, style: river, points: [[38.8, 38.75], [38.45, 38.7], [38.22, 39.15], [37.8, 38.95], [37.48, 38.32], [37.25, 37.87], [36.83, 38.02]] }, { label: Dicle, style: river, points: [[38.4, 39.6], [37.9, 40.25], [37.82, 40.7], [37.71, 41.41], [37.53, 41.85], [37.32, 42.2]] }] }
-  - id: v55ihzbg
-    front: GAP ile sulamanın yaygınlaşması, Şanlıurfa’yı hangi lif bitkisinin üretiminde ilk sıraya taşımıştır?
-    back: Pamuk
-    explanation: Yaz sıcaklığı zaten uygundu; eksik olan su gelince tahıl ve mercimek tarlalarının bir bölümü bu ürüne geçti.
-    trueStatement: GAP ile Şanlıurfa pamuk üretiminde ilk sıraya yükselmiştir.
-    falseStatement: GAP ile Şanlıurfa keten üretiminde ilk sıraya yükselmiştir.
-    visual: { shared: irrigation-effects, highlight: [Pamuk ve mısır ekimi artar] }
+  - id: h35iee29
+    front: Mimar Sinan’ın 2011’de dünya mirası olan Selimiye Camisi ve Külliyesi hangi ilin kültür turizminde öne çıkar?
+    back: Edirne
+    explanation: Eski Osmanlı başkenti, Kırkpınar Yağlı Güreşleri ve II. Bayezid Külliyesi ile de ziyaretçi çeker.
+    trueStatement: Dünya mirası Selimiye Camisi ve Külliyesi Edirne’dedir.
+    falseStatement: Dünya mirası Selimiye Camisi ve Külliyesi Bursa’dadır.
+    visual: { kind: map, provinces: [Edirne], markers: [{ label: Selimiye, lat: 41.68, lon: 26.56 }] }
   - id: zgqqmtzp
     front: GAP’la sulamaya açılan ovalarda nadasa bırakılan alanlar nasıl değişmiştir?
     back: Azalmıştır
@@ -76,13 +76,13 @@ cards:
     trueStatement: GAP’la sulanan ovalarda nadas alanları daralmıştır.
     falseStatement: GAP’la sulanan ovalarda nadas alanları genişlemiştir.
     visual: { shared: irrigation-effects, highlight: [Nadas alanları daralır] }
-  - id: y0n9hwqx
-    front: Harran Ovası’nda aşırı sulama ve şiddetli buharlaşma hangi toprak sorununa yol açmıştır?
-    back: Tuzlanma (çoraklaşma)
-    explanation: Yükselen taban suyu buharlaşınca mineraller yüzeyde kalır. Çözüm drenaj ve damla sulamadır.
-    trueStatement: Harran Ovası’nda aşırı sulama toprağı tuzlandırmıştır.
-    falseStatement: Harran Ovası’nda aşırı sulama toprağı podzollaştırmıştır.
-    visual: { kind: steps, steps: [Aşırı sulama, Taban suyu yükselir, Su buharlaşır, Yüzeyde tuz birikir], highlight: [Yüzeyde tuz birikir] }
+  - id: t5ymeumg
+    front: Akropolü ve antik sağlık merkezi Asklepion ile tanınan, 2014’te dünya mirası olan İzmir ilçesi hangisidir?
+    back: Bergama
+    explanation: Bakırçay Ovası’na bakan kent, Helenistik Dönem’de bir krallığın başkentiydi; parşömen adını buradan alır.
+    trueStatement: İzmir’de akropolü ve Asklepion’uyla dünya mirası olan ilçe Bergama’dır.
+    falseStatement: İzmir’de akropolü ve Asklepion’uyla dünya mirası olan ilçe Foça’dır.
+    visual: { kind: map, provinces: [İzmir], markers: [{ label: Bergama, lat: 39.13, lon: 27.18 }] }
   - id: zkkjbvdq
     front: Adıyaman, Batman, Kilis ve Siirt hangi bölgesel kalkınma projesinin kapsamındadır?
     back: GAP (Güneydoğu Anadolu Projesi)
@@ -114,7 +114,7 @@ cards:
   - id: unusewn3
     front: Mavi Tünel, hangi akarsuyun sularını Konya Ovası’na aktarır?
     back: Göksu
-    explanation: Akdeniz’e akan suyun bir bölümü Toroslar’ın altından geçirilerek sulamada ve içme suyunda kullanılır.
+    explanation: Akdeniz’e akan suyun bir bölümü Torosların altından geçirilerek sulamada ve içme suyunda kullanılır.
     trueStatement: Mavi Tünel, Göksu’nun sularını Konya Ovası’na taşır.
     falseStatement: Mavi Tünel, Kızılırmak’ın sularını Konya Ovası’na taşır.
     visual: { kind: steps, steps: [Yukarı Göksu Havzası, Bağbaşı Barajı, Mavi Tünel, Konya Ovası], highlight: [Yukarı Göksu Havzası] }
@@ -429,7 +429,7 @@ cards:
   - id: mefc1d1p
     front: Soğan sarkıtlarıyla tanınan Ballıca Mağarası hangi ildedir?
     back: Tokat
-    explanation: Pazar ilçesindedir. Karstik mağaraların yalnızca Toroslar’da bulunmadığını gösteren bir örnektir.
+    explanation: Pazar ilçesindedir. Karstik mağaraların yalnızca Toroslarda bulunmadığını gösteren bir örnektir.
     trueStatement: Ballıca Mağarası Tokat’tadır.
     falseStatement: Ballıca Mağarası Burdur’dadır.
     visual: { shared: caves, highlight: [Ballıca] }

@@ -125,13 +125,13 @@ cards:
     trueStatement: Ovit Tüneli, Rize-Erzurum yolu üzerindedir.
     falseStatement: Ovit Tüneli, Kastamonu-Çankırı yolu üzerindedir.
     visual: { kind: map, provinces: [Rize, Erzurum], markers: [{ label: Ovit Tüneli, lat: 40.62, lon: 40.79 }] }
-  - id: gj7ptsut
-    front: Kastamonu ile Çankırı arasındaki ana yol hangi dağı geçit ve tünelle aşar?
-    back: Ilgaz Dağı
-    explanation: Batı Karadeniz’i İç Anadolu’ya bağlayan bu yol, İnebolu’dan Ankara’ya uzanan İstiklal Yolu’nun parçasıdır.
-    trueStatement: Kastamonu-Çankırı yolu Ilgaz Dağı’nı aşar.
-    falseStatement: Kastamonu-Çankırı yolu Bolu Dağı’nı aşar.
-    visual: { kind: map, provinces: [Kastamonu, Çankırı], markers: [{ label: Ilgaz, lat: 41.06, lon: 33.75, shape: peak }] }
+  - id: i98sdjme
+    front: İstanbul-Ankara otoyolunda, Düzce’nin doğusundaki dik ve sisli yokuşu aşmak için 2007’de açılan tünel hangisidir?
+    back: Bolu Dağı Tüneli
+    explanation: Yaklaşık 3 km uzunluğundaki tünel, kışın kar ve buzla aksayan ana ulaşım eksenini rahatlatmıştır.
+    trueStatement: Bolu Dağı Tüneli, İstanbul-Ankara otoyolu üzerindedir.
+    falseStatement: Ilgaz Tüneli, İstanbul-Ankara otoyolu üzerindedir.
+    visual: { kind: map, provinces: [Düzce, Bolu], markers: [{ label: Bolu Dağı Tüneli, lat: 40.75, lon: 31.45 }] }
   - id: gsehorl3
     front: Ege kıyılarından iç kesimlere ulaşımın kolay olmasını sağlayan yer şekli özelliği nedir?
     back: Dağların kıyıya dik uzanması

@@ -90,7 +90,7 @@ cards:
     explanation: Dona duyarlı çalılar kuzeyde yalnızca alçak ve ılık yamaçlarda tutunabilir.
     trueStatement: Maki üst sınırı Akdeniz’de Marmara’dakinden yüksektir.
     falseStatement: Maki üst sınırı Marmara’da Akdeniz’dekinden yüksektir.
-    visual: { kind: table, headers: [Bölge, Yaklaşık üst sınır], rows: [[Marmara, 300–400 m], [Ege, 400–600 m], [Akdeniz, 700–900 m]], highlight: [Marmara] }
+    visual: { kind: table, headers: [Bölge, Yaklaşık üst sınır], rows: [[Marmara, 300–400 m], [Ege, 400–600 m], [Akdeniz, 700–900 m]], highlight: [Marmara], caption: Genel değerlerdir; yöreye ve bakıya göre değişir }
   - id: vjkhn6bh
     front: İlkbahar yağışlarıyla yeşerip yaz kuraklığıyla sararan ot topluluğuna ne denir?
     back: Bozkır (step)
@@ -185,7 +185,7 @@ cards:
   - id: dnblns1n
     front: Karadeniz’in nemli kuzey yamaçlarında en yaygın olan, mobilyada kullanılan geniş yapraklı ağaç hangisidir?
     back: Kayın
-    explanation: Sisli ve serin ortamı sever; altında çoğu kez ormangülü bulunur.
+    explanation: Sisli ve serin ortamı sever; altında çoğu kez orman gülü bulunur.
     trueStatement: Kayın ormanları Karadeniz’in nemli yamaçlarında yaygındır.
     falseStatement: Kayın ormanları Güneydoğu’nun kurak düzlüklerinde yaygındır.
     visual: { shared: belts, highlight: [Geniş yapraklı orman] }
@@ -498,19 +498,19 @@ cards:
     falseStatement: Ağır killi topraklar hem kolay işlenir hem iyi havalanır.
     visual: { kind: table, headers: [Bünye, Su tutma, Havalanma], rows: [[Kumlu, Zayıf, İyi], [Tınlı, İyi, İyi], [Killi, Çok yüksek, Zayıf]], highlight: [Tınlı] }
   - id: dkzkxr0l
-    front: Rize çevresindeki kırmızımsı lateritik topraklar, geçmişte nasıl bir iklimin yaşandığına kanıt sayılır?
-    back: Daha sıcak ve nemli bir iklimin
-    explanation: Laterit tropikal koşulların toprağıdır; buradakiler eski dönemlerden kalmadır.
+    front: Demir oksitçe zengin, humusça fakir lateritik topraklar nasıl bir iklimde oluşur?
+    back: Sıcak ve nemli iklimde
+    explanation: Gerçek lateritler tropikal kuşaktadır; Türkiye’de benzerlerine Doğu Karadeniz kıyıları örnek verilir.
     trueStatement: Lateritik topraklar sıcak ve nemli koşullarda oluşur.
     falseStatement: Lateritik topraklar soğuk ve kurak koşullarda oluşur.
     visual: { kind: steps, steps: [Sıcak ve nemli iklim, Şiddetli ayrışma ve yıkanma, Demirli kırmızı toprak], highlight: [Sıcak ve nemli iklim] }
   - id: ruyqfmmu
     front: Karadeniz ormanlarının altında sık çalılıklar kuran, “deli bal”ın kaynağı olan çiçekli bitki hangisidir?
-    back: Ormangülü
+    back: Orman gülü
     explanation: Nemli ve asitli toprağı sever; gür orman altı örtüsü bol yağışın göstergesidir.
-    trueStatement: Ormangülü Karadeniz ormanlarının alt katında yaygındır.
-    falseStatement: Ormangülü İç Anadolu bozkırlarında yaygındır.
-    visual: { kind: map, provinces: [Düzce, Zonguldak, Kastamonu, Ordu, Giresun, Trabzon, Rize, Artvin], caption: Ormangülünün yaygın olduğu iller }
+    trueStatement: Orman gülü Karadeniz ormanlarının alt katında yaygındır.
+    falseStatement: Orman gülü İç Anadolu bozkırlarında yaygındır.
+    visual: { kind: map, provinces: [Düzce, Zonguldak, Kastamonu, Ordu, Giresun, Trabzon, Rize, Artvin], caption: Orman gülünün yaygın olduğu iller }
   - id: w4nmrxmt
     front: Çoruh ve Kelkit vadilerinin tabanında Akdeniz bitkilerinin yetişebilmesini ne sağlar?
     back: Korunaklı vadilerin ılık olması
