@@ -88,10 +88,10 @@ cards:
     back: 125°
     explanation: İki iç açıortay arasındaki geniş açı, üçüncü açının yarısından 90° fazladır.
     trueStatement: B ve C iç açıortayları arasındaki geniş açı 90° + A/2’dir.
-    falseStatement: B ve C iç açıortayları arasındaki geniş açı 180° − A/2’dir.
+    falseStatement: B ve C iç açıortayları arasındaki geniş açı 90° + A’dır.
     visual: { kind: figure, description: A açısı 70 derece olan üçgende iki iç açıortayın 125 derecelik açısı, points: [{ name: A, x: 5.92, y: 7.06 }, { name: B, x: 0, y: 0 }, { name: C, x: 10, y: 0 }, { name: I, x: 5.53, y: 2.58 }], polygons: [[A, B, C]], segments: [{ start: B, end: I, highlighted: true }, { start: C, end: I, highlighted: true }], angles: [{ points: [B, A, C], label: 70° }, { points: [B, I, C], label: 125° }] }
   - id: zqd4j736
-    front: Bir üçgende B’nin iç, C’nin dış açıortayı D’de kesişiyor. BDC açısı 35° ise A açısı kaç derecedir?
+    front: ABC üçgeninde B’nin iç, C’nin dış açıortayı D’de kesişiyor. BDC açısı 35° ise A açısı kaç derecedir?
     back: 70°
     explanation: Bir iç ve bir dış açıortayın arasındaki açı, üçüncü köşedeki açının yarısıdır.
     trueStatement: B’nin iç ve C’nin dış açıortayı arasındaki dar açı A/2’dir.
