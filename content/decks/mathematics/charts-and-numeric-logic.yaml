@@ -289,8 +289,8 @@ cards:
     front: Toplamı 30 olan dört farklı pozitif tam sayının en büyüğü en çok kaç olabilir?
     back: '24'
     explanation: Bir sayıyı büyütmek için diğerlerine, koşula uyan en küçük değerler verilir.
-    trueStatement: Toplamı 30 olan dört farklı pozitif tam sayıdan biri en çok 24’tür.
-    falseStatement: Toplamı 30 olan dört farklı pozitif tam sayıdan biri en çok 27’dir.
+    trueStatement: Toplamı 30 olan dört farklı pozitif tam sayıdan biri 24 olabilir.
+    falseStatement: Toplamı 30 olan dört farklı pozitif tam sayıdan biri 27 olabilir.
     visual: { kind: formula, lines: ['1 + 2 + 3 + x = 30', 'x = 24'] }
   - id: p0agh1pi
     front: 60 metrelik düz yolun bir yanına, iki uca da gelecek biçimde 5 m arayla kaç fidan dikilir?
