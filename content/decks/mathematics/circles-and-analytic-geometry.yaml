@@ -126,7 +126,7 @@ cards:
     falseStatement: Yarıçapları 3 ve 5 olan halkanın alanı 4π’dir.
     visual: { kind: figure, description: Yarıçapları 3 ve 5 olan eş merkezli çemberler, caption: 25π − 9π = 16π, points: [{ name: O, x: 0, y: 0 }, { name: _a, x: 5, y: 0 }, { name: _b, x: -2.12, y: 2.12 }], circles: [{ center: O, radius: 5 }, { center: O, radius: 3 }], segments: [{ start: O, end: _a, label: '5' }, { start: O, end: _b, label: '3' }] }
   - id: kzwiaog2
-    front: Kenarı 4 olan kareden sığabilecek en büyük daire kesilirse kalan alan ne olur?
+    front: Kenarı 4 olan bir kareden, içine sığan en büyük daire kesilirse kalan alan ne olur?
     back: 16 − 4π
     explanation: İç teğet dairenin çapı karenin kenarına eşittir; yarıçap 2 olur.
     trueStatement: Kenarı 4 olan kareye sığan en büyük dairenin alanı 4π’dir.
