@@ -100,8 +100,8 @@ cards:
     front: a ve b farklı rakamlar ise 3a + 2b en çok kaçtır?
     back: '43'
     explanation: En büyük rakam, katsayısı büyük olan harfe verilir; diğerine bir küçüğü kalır.
-    trueStatement: a ve b farklı rakamlarsa 3a + 2b en çok 43 olur.
-    falseStatement: a ve b farklı rakamlarsa 3a + 2b en çok 45 olur.
+    trueStatement: a ve b farklı rakamlarsa 3a + 2b toplamının en büyük değeri 43’tür.
+    falseStatement: a ve b farklı rakamlarsa 3a + 2b toplamının en büyük değeri 45’tir.
     visual: { kind: formula, lines: ['a = 9, b = 8', '3 · 9 + 2 · 8 = 43'] }
   - id: ci219ojx
     front: Birbirinden farklı üç doğal sayının toplamı en az kaçtır?
@@ -226,8 +226,8 @@ cards:
     front: Doğal sayılarla yapılan bir bölmede bölen 7, bölüm 5 ise bölünen en çok kaçtır?
     back: '41'
     explanation: Kalan her zaman bölenden küçüktür; burada en çok 6 olabilir.
-    trueStatement: Böleni 7, bölümü 5 olan bölmede bölünen en çok 41’dir.
-    falseStatement: Böleni 7, bölümü 5 olan bölmede bölünen en çok 42’dir.
+    trueStatement: Böleni 7, bölümü 5 olan bölmede bölünenin en büyük değeri 41’dir.
+    falseStatement: Böleni 7, bölümü 5 olan bölmede bölünenin en büyük değeri 42’dir.
     visual: { kind: formula, lines: ['0 ≤ kalan < 7', '7 · 5 + 6 = 41'] }
   - id: k7coxveg
     front: A doğal sayısının 7 ile bölümünden kalan 3 ise A² + 1’in 7 ile bölümünden kalan kaçtır?
@@ -281,7 +281,7 @@ cards:
   - id: ejr187b2
     front: 36 ile bölünebilmeyi denetlemek için 1’den büyük, aralarında asal hangi iki sayının kuralı uygulanır?
     back: 4 ve 9
-    explanation: Çarpanların ortak böleni olmamalıdır. Örneğin 12, hem 3’e hem 12’ye bölünür ama 36’ya bölünmez.
+    explanation: Çarpanların 1’den büyük ortak böleni olmamalıdır. Örneğin 12, hem 3’e hem 12’ye bölünür ama 36’ya bölünmez.
     trueStatement: 4’e ve 9’a bölünen her sayı 36’ya da bölünür.
     falseStatement: 3’e ve 12’ye bölünen her sayı 36’ya da bölünür.
     visual: { shared: composite-divisors, highlight: ['36'] }
