@@ -66,8 +66,8 @@ cards:
     front: Biri 7, diğeri 4 elemanlı iki kümenin birleşimi en az kaç elemanlıdır?
     back: '7'
     explanation: Küçük küme büyüğün içindeyse birleşim en küçük olur; ayrık olsalardı 11 eleman bulunurdu.
-    trueStatement: 7 ve 4 elemanlı iki kümenin birleşimi en az 7 elemanlıdır.
-    falseStatement: 7 ve 4 elemanlı iki kümenin birleşimi en az 3 elemanlıdır.
+    trueStatement: 7 ve 4 elemanlı iki kümenin birleşimi 7 elemanlı olabilir.
+    falseStatement: 7 ve 4 elemanlı iki kümenin birleşimi 4 elemanlı olabilir.
     visual: { kind: comparison, columns: [{ title: En az, items: [Biri diğerini kapsar, Birleşim 7 elemanlı] }, { title: En çok, items: [Kümeler ayrıktır, Birleşim 11 elemanlı] }], highlight: [En az] }
   - id: bzlhtnf3
     front: 30 kişiden 18’i çay, 15’i kahve içiyor; 4’ü ikisini de içmiyor. Kaç kişi ikisini de içer?
