@@ -479,7 +479,7 @@ cards:
     falseStatement: Otobiyografide yazar, başka bir kişinin yaşamını anlatır.
     visual: { shared: text-types, highlight: [Biyografi] }
   - id: ctma66jx
-    front: Gazetede güncel bir konuyu kanıtlama amacı gütmeden, kişisel görüşle işleyen kısa köşe yazısına ne denir?
+    front: Güncel bir konuyu kişisel görüşle işleyen, kanıtlama amacı gütmeyen kısa gazete köşe yazısına ne denir?
     back: Fıkra
     explanation: Güldürücü kısa anlatıyla adı aynıdır ama ayrı bir türdür. Gündeme bağlı olduğundan çabuk eskir.
     trueStatement: Güncel konuları kişisel görüşle işleyen kısa köşe yazısı fıkradır.
