@@ -49,7 +49,7 @@ sharedVisuals:
     rows:
       - [Etken, Annem perdeyi yıkadı.]
       - [Edilgen, Perdeler yıkandı.]
-      - [Dönüşlü, Çocuk aynada tarandı.]
+      - [Dönüşlü, Çocuk kalkıp giyindi.]
       - [İşteş, İki dost kucaklaştı.]
   object-voice:
     kind: table
@@ -189,12 +189,12 @@ cards:
   - id: s7yh3d07
     front: “Gelirim, yalnız fazla kalamam.” cümlesinde “yalnız” hangi türdendir?
     back: Bağlaç
-    explanation: Yerine “ama” getirilebilir. “Sadece” anlamında olsaydı edat sayılırdı.
+    explanation: Yerine “ama” getirilebilir. “Sadece” anlamındaki kullanımı ise okul dil bilgisinde edat kabul edilir.
     trueStatement: “Gelirim, yalnız geç kalırım.” cümlesinde “yalnız” bağlaçtır.
     falseStatement: “Gelirim, yalnız geç kalırım.” cümlesinde “yalnız” sıfattır.
     visual: { kind: table, headers: [Kullanım, Tür], rows: [['Gelirim, yalnız geç kalırım.', Bağlaç], [Yalnız sana söyledim., Edat], [yalnız adam, Sıfat], [Yalnız yaşıyor., Zarf]], highlight: ['Gelirim, yalnız geç kalırım.'] }
   - id: k63lqtl1
-    front: “Bu kapıyı ancak bir usta açar.” cümlesinde “ancak” edatı hangi anlamı katar?
+    front: “Bu kapıyı ancak bir usta açar.” cümlesinde “ancak” sözcüğü hangi anlamı katar?
     back: Sınırlama (sadece)
     explanation: Sözcük “fakat” anlamıyla iki yargıyı bağlasaydı bağlaç olurdu.
     trueStatement: “Bunu ancak usta açar.” cümlesinde “ancak”, “sadece” demektir.
@@ -240,12 +240,12 @@ cards:
     back: Zincirleme isim tamlaması
     explanation: Tamlayanı da bir isim tamlamasıdır. Böyle yapılarda en az üç ad birbirine bağlanır.
     trueStatement: “Okul bahçesinin kapısı” zincirleme isim tamlamasıdır.
-    falseStatement: “Büyük bahçenin kapısı” zincirleme isim tamlamasıdır.
+    falseStatement: “Okul bahçesinin kapısı” bir sıfat tamlamasıdır.
     visual: { shared: noun-phrases, highlight: [Zincirleme] }
   - id: hjnzqk3o
     front: “Evin küçük odası” tamlamasında tamlayan ile tamlanan arasına hangi türden sözcük girmiştir?
     back: Bir sıfat
-    explanation: Araya niteleyici girmesi tamlamayı zincirleme yapmaz. Yapı yine iki addan oluşur.
+    explanation: “Küçük” bir ad değildir, “oda”yı niteler. Tamlama yine iki addan oluşur.
     trueStatement: “Evin küçük odası” araya sıfat almış belirtili tamlamadır.
     falseStatement: “Evin küçük odası” üç addan oluşan zincirleme tamlamadır.
     visual: { kind: sentence, parts: [{ text: evin, label: tamlayan }, { text: küçük, label: sıfat }, { text: odası, label: tamlanan }], highlight: [küçük] }
@@ -323,7 +323,7 @@ cards:
     front: “Ablam düğün için aynanın karşısında süslendi.” cümlesinde özne-yüklem ilişkisine göre çatı nedir?
     back: Dönüşlü
     explanation: Özne işi hem yapar hem de ondan etkilenir. “Salon süslendi.” cümlesi ise edilgendir.
-    trueStatement: “Ablam aynada süslendi.” cümlesinin yüklemi dönüşlüdür.
+    trueStatement: “Ablam düğün için süslendi.” cümlesinin yüklemi dönüşlüdür.
     falseStatement: “Salon balonlarla süslendi.” cümlesinin yüklemi dönüşlüdür.
     visual: { kind: comparison, columns: [{ title: Dönüşlü, items: [Ablam süslendi., Kendini süsledi] }, { title: Edilgen, items: [Salon süslendi., Başkası süsledi] }], highlight: [Dönüşlü] }
   - id: ccj1rcy1
@@ -425,12 +425,12 @@ cards:
     falseStatement: “Bahçesi geniş ev” sözünde pekiştirilmiş sıfat vardır.
     visual: { kind: sentence, parts: [{ text: bahçesi geniş, label: birleşik sıfat }, { text: ev, label: isim }] }
   - id: mi8abgja
-    front: “Yorgun, yaşlı adam banka oturdu.” cümlesinde “adam” sözcüğü kaç sıfat almıştır?
+    front: “Dar, karanlık sokakta yürüdük.” cümlesinde “sokak” adı kaç sıfat almıştır?
     back: İki
     explanation: Bir ad birden çok sıfatla nitelenebilir. Eş görevli bu sözcükler virgülle ayrılır.
-    trueStatement: “Yorgun, yaşlı adam” sözünde bir ad birden çok sıfat almıştır.
-    falseStatement: “Yorgun, yaşlı adam” sözünde bir sıfat birden çok adı nitelemiştir.
-    visual: { kind: sentence, parts: [{ text: 'Yorgun,', label: sıfat }, { text: yaşlı, label: sıfat }, { text: adam, label: isim }, { text: banka oturdu. }] }
+    trueStatement: “Dar, karanlık sokak” sözünde bir ad birden çok sıfat almıştır.
+    falseStatement: “Dar, karanlık sokak” sözünde bir sıfat birden çok adı nitelemiştir.
+    visual: { kind: sentence, parts: [{ text: 'Dar,', label: sıfat }, { text: karanlık, label: sıfat }, { text: sokakta, label: isim }, { text: yürüdük. }] }
   - id: aonrqb50
     front: “Biz bu mahallede büyüdük.” cümlesinde zamir olan sözcük hangisidir?
     back: Biz
@@ -480,13 +480,13 @@ cards:
     trueStatement: “Bu konuyu açma.” cümlesindeki “-ma” olumsuzluk ekidir.
     falseStatement: “Bu konuyu açma.” cümlesindeki “-ma” isim-fiil ekidir.
     visual: { kind: table, headers: [Kullanım, Görev], rows: [[Konuyu açma., Olumsuzluk eki], [Kapıyı açmayı dene., İsim-fiil eki], [Fırından açma aldı., Kalıcı ad]], highlight: [Konuyu açma.] }
-  - id: s0abdjg1
-    front: “Doktor Selim Bey bugün izinli.” cümlesinde “Doktor” ve “Bey” hangi tür sıfattır?
-    back: Ünvan sıfatı
-    explanation: Kişinin mesleğini, rütbesini ya da ona duyulan saygıyı belirtir. Addan sonra da gelebilir.
-    trueStatement: “Selim Bey” sözündeki “Bey” bir ünvan sıfatıdır.
-    falseStatement: “Selim Bey” sözündeki “Bey” bir işaret sıfatıdır.
-    visual: { kind: sentence, parts: [{ text: Doktor, label: ünvan }, { text: Selim, label: özel ad }, { text: Bey, label: ünvan }, { text: bugün izinli. }] }
+  - id: mnvf4kih
+    front: “En hızlı koşan kazanır.” cümlesinde “en” sözcüğü hangi türden bir sözcüğü derecelendirir?
+    back: Bir zarfı (hızlı)
+    explanation: “Hızlı” koşma eyleminin nasıl yapıldığını bildirir. “En hızlı araba” sözünde ise derecelendirilen sözcük sıfattır.
+    trueStatement: “En hızlı koşan kazanır.” cümlesinde “en” bir zarfı derecelendirir.
+    falseStatement: “En hızlı koşan kazanır.” cümlesinde “en” bir zamiri derecelendirir.
+    visual: { kind: sentence, parts: [{ text: En, label: miktar zarfı }, { text: hızlı, label: durum zarfı }, { text: koşan, label: fiilimsi }, { text: kazanır. }], highlight: [hızlı] }
   - id: vgut8ev5
     front: “Burası yazın çok kalabalık olur.” cümlesinde “burası” sözcüğü neyin yerini tutan bir zamirdir?
     back: Bir yer adının
