@@ -274,7 +274,7 @@ cards:
     falseStatement: “Yağmur” küçük ünlü uyumuna uyar, büyük ünlü uyumuna uymaz.
     visual: { kind: sentence, parts: [{ text: yağ, label: 'a: kalın, düz' }, { text: mur, label: 'u: kalın, yuvarlak' }] }
   - id: zr2fpida
-    front: Türkçe kökenli sözcüklerde, “-yor” eki dışında yalnızca ilk hecede bulunan iki ünlü hangileridir?
+    front: Birleşik olmayan Türkçe kökenli sözcüklerde, “-yor” eki dışında yalnızca ilk hecede bulunan iki ünlü hangileridir?
     back: o ve ö
     explanation: Bu yüzden “doktor, horoz, şoför” gibi sözcüklerin alıntı olduğu anlaşılır.
     trueStatement: “Doktor” sözcüğünün ikinci hecesindeki o, alıntı olduğunu gösterir.
