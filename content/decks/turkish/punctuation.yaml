@@ -22,7 +22,7 @@ sharedVisuals:
       - [Kısaltma, 'Dr., Prof., vb.']
 cards:
   - id: v2fpmgxo
-    front: “Pazardan elma, armut ( ) pırasa, lahana aldım.” cümlesinde ayraçlı yere hangi işaret gelir?
+    front: “Pazardan elma, armut ( ) pırasa, lahana aldım.” cümlesinde meyvelerle sebzeleri ayırmak için hangi işaret konur?
     back: Noktalı virgül (türleri ayırır)
     explanation: Meyveler ve sebzeler kendi içinde virgülle sıralanmıştır. İki takım arasına daha güçlü bir durak gerekir.
     trueStatement: Virgülle sıralanmış farklı türler birbirinden noktalı virgülle ayrılır.
@@ -92,7 +92,7 @@ cards:
     falseStatement: “Defter, kalem, ve silgi aldım.” cümlesinin noktalaması doğrudur.
     visual: { shared: forbidden-commas, highlight: [“Ve” ile yan yana] }
   - id: h4g5z2j4
-    front: “Güneş doğdu, kuşlar öttü ( ) dükkânlar açıldı, sokak canlandı.” cümlesinde boşluğa ne gelmelidir?
+    front: “Güneş doğdu, kuşlar öttü ( ) dükkânlar açıldı, sokak canlandı.” cümlesinde doğayı ve kenti anlatan iki bölümü hangi işaret ayırır?
     back: Noktalı virgül (cümle grupları)
     explanation: İçinde zaten virgül bulunan sıralı cümleler, bir üst düzeydeki durakla birbirinden ayrılır.
     trueStatement: Ögeleri arasında virgül bulunan sıralı cümleler noktalı virgülle ayrılır.
