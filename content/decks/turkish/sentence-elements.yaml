@@ -114,12 +114,12 @@ cards:
     falseStatement: “Sen mi dün beni aradın?” cümlesinde nesne vurgulanır.
     visual: { kind: sentence, parts: [{ text: Sen mi, label: sorulan özne }, { text: dün, label: zarf tümleci }, { text: beni, label: nesne }, { text: 'aradın?', label: yüklem }], highlight: [Sen mi] }
   - id: ybaedykn
-    front: “Bu çiçekleri kime aldın?” sorusu hangi ögeyi buldurmaya yöneliktir?
+    front: “Bu çiçekleri kime verdin?” sorusu hangi ögeyi buldurmaya yöneliktir?
     back: Dolaylı tümleci
     explanation: Soru sözcüğü, yanıtın ögesiyle aynı görevdedir. “Anneme” yanıtı yönelme eki taşır.
-    trueStatement: “Kime aldın?” sorusunun yanıtı dolaylı tümleç olur.
-    falseStatement: “Kime aldın?” sorusunun yanıtı belirtili nesne olur.
-    visual: { kind: sentence, parts: [{ text: Bu çiçekleri, label: nesne }, { text: kime, label: dolaylı tümleç }, { text: 'aldın?', label: yüklem }], highlight: [kime] }
+    trueStatement: “Kime verdin?” sorusunun yanıtı dolaylı tümleç olur.
+    falseStatement: “Kime verdin?” sorusunun yanıtı belirtili nesne olur.
+    visual: { kind: sentence, parts: [{ text: Bu çiçekleri, label: nesne }, { text: kime, label: dolaylı tümleç }, { text: 'verdin?', label: yüklem }], highlight: [kime] }
   - id: pezso2vi
     front: “Doğduğu kenti, Sinop’u, hiç unutmadı.” cümlesindeki ara söz hangi ögeyi açıklar?
     back: Nesneyi
@@ -142,12 +142,12 @@ cards:
     falseStatement: “Yağmur dinince çocuklar koştu.” cümlesinin öznesi “yağmur”dur.
     visual: { kind: sentence, parts: [{ text: Yağmur dinince, label: zarf tümleci }, { text: çocuklar, label: özne }, { text: bahçeye, label: dolaylı tümleç }, { text: koştu., label: yüklem }] }
   - id: hhse57xh
-    front: “Her sabah deniz kıyısında yürümek beni dinlendirir.” cümlesinde özne hangi sözdür?
-    back: Her sabah deniz kıyısında yürümek
+    front: “Deniz kıyısında yavaş yavaş yürümek beni dinlendirir.” cümlesinde özne hangi sözdür?
+    back: Deniz kıyısında yavaş yavaş yürümek
     explanation: İsim-fiil, kendisine bağlı sözcüklerle birlikte tek öge olur.
     trueStatement: “Kıyıda yürümek beni dinlendirir.” cümlesinde özne bir fiilimsi öbeğidir.
     falseStatement: “Kıyıda yürümek beni dinlendirir.” cümlesinde özne “beni” sözcüğüdür.
-    visual: { kind: sentence, parts: [{ text: Her sabah deniz kıyısında yürümek, label: özne }, { text: beni, label: nesne }, { text: dinlendirir., label: yüklem }], highlight: [Her sabah deniz kıyısında yürümek] }
+    visual: { kind: sentence, parts: [{ text: Deniz kıyısında yavaş yavaş yürümek, label: özne }, { text: beni, label: nesne }, { text: dinlendirir., label: yüklem }], highlight: [Deniz kıyısında yavaş yavaş yürümek] }
   - id: bdkd65as
     front: “Onun bu işi başaracağını biliyordum.” cümlesinde nesne hangi sözcüklerden oluşur?
     back: Onun bu işi başaracağını
