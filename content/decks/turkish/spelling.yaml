@@ -168,23 +168,23 @@ cards:
   - id: ytwmto9s
     front: “Dosyayı avukat Zeynep hanım inceledi.” cümlesinde hangi sözcükler büyük harfle başlamalıydı?
     back: Avukat ve Hanım
-    explanation: Kişi adından önce ya da sonra gelen ünvanlar ve saygı sözleri büyük harfle başlar.
+    explanation: Kişi adından önce ya da sonra gelen meslek adları ve saygı sözleri büyük harfle başlar.
     trueStatement: “Avukat Zeynep Hanım” sözünde büyük harfler doğru kullanılmıştır.
     falseStatement: “Bir Avukat ile görüştüm.” cümlesinde büyük harfler doğru kullanılmıştır.
-    visual: { kind: sentence, parts: [{ text: Dosyayı }, { text: Avukat, label: ünvan }, { text: Zeynep }, { text: Hanım, label: saygı sözü }, { text: inceledi. }] }
+    visual: { kind: sentence, parts: [{ text: Dosyayı }, { text: Avukat, label: meslek adı }, { text: Zeynep }, { text: Hanım, label: saygı sözü }, { text: inceledi. }] }
   - id: qgk9on3p
     front: “Van gölü kıyısında kamp kurduk.” cümlesindeki yer adının doğru yazımı nedir?
     back: Van Gölü
     explanation: Coğrafi adın parçası olan “dağ, göl, deniz, nehir” gibi tür adları da büyük harfle başlar.
-    trueStatement: “Van Gölü” ve “Ağrı Dağı” adlarında iki sözcük de büyük harfle başlar.
-    falseStatement: “Van gölü” ve “Ağrı dağı” adlarında yalnız ilk sözcük büyük harfle başlar.
+    trueStatement: “Van Gölü” ve “Ağrı Dağı” yazımları doğrudur.
+    falseStatement: “Van gölü” ve “Ağrı dağı” yazımları doğrudur.
     visual: { kind: map, provinces: [Van, Bitlis], markers: [{ label: Van Gölü, lat: 38.63, lon: 42.9, shape: lake }, { label: Ağrı Dağı, lat: 39.7, lon: 44.3, shape: peak }], caption: Tür adı da büyük harfle başlar. }
   - id: m0uqjy09
     front: “Konya İli, Atatürk Bulvarı, Zafer Mahallesi” sözlerinden hangisinde büyük harf yanlış kullanılmıştır?
     back: Konya İli (doğrusu “Konya ili”)
     explanation: “İl, ilçe, köy” özel ada dâhil değildir. Mahalle, cadde, bulvar ve sokak adları ise büyük yazılır.
-    trueStatement: “Konya ili” sözünde “il” küçük harfle başlar.
-    falseStatement: “Zafer mahallesi” adında “mahalle” küçük harfle başlar.
+    trueStatement: “Konya ili” ve “Zafer Mahallesi” yazımları doğrudur.
+    falseStatement: “Konya İli” ve “Zafer mahallesi” yazımları doğrudur.
     visual: { kind: comparison, columns: [{ title: Küçük harf, items: [Konya ili, Polatlı ilçesi] }, { title: Büyük harf, items: [Zafer Mahallesi, Atatürk Bulvarı] }], highlight: [Küçük harf] }
   - id: qa7qr8vd
     front: “Antep Fıstığı” sözündeki büyük harf yanlışı nasıl giderilir?
@@ -318,13 +318,13 @@ cards:
     explanation: Benzetme yoluyla başka bir varlığa ad olan birleşikler bitişir. Ortada gerçek bir aslan yoktur.
     trueStatement: Bitki adı olan “aslanağzı” bitişik yazılır.
     falseStatement: Bitki adı olan “aslan ağzı” ayrı yazılır.
-    visual: { kind: comparison, columns: [{ title: Anlam kaymış, items: [aslanağzı (çiçek), kuşburnu (bitki)] }, { title: Anlam korunmuş, items: [çam ağacı, köpek balığı] }], highlight: [Anlam kaymış] }
+    visual: { kind: comparison, columns: [{ title: Anlam kaymış, items: [aslanağzı (çiçek), kuşburnu (bitki)] }, { title: Anlam korunmuş, items: [çam ağacı, dağ keçisi] }], highlight: [Anlam kaymış] }
   - id: kpu7zdhe
     front: “Kurufasulye” sözünün doğru yazımı nedir?
     back: Kuru fasulye
     explanation: İkinci sözcük kendi anlamını koruyorsa birleşik ayrı yazılır. Söz konusu olan yine fasulyedir.
-    trueStatement: “Kuru fasulye” ve “yeşil biber” ayrı yazılır.
-    falseStatement: “Kurufasulye” ve “yeşilbiber” bitişik yazılır.
+    trueStatement: “Kuru fasulye” iki ayrı sözcük olarak yazılır.
+    falseStatement: “Kurufasulye” tek sözcük olarak bitişik yazılır.
     visual: { kind: sentence, parts: [{ text: kuru }, { text: fasulye, label: anlamını korur }] }
   - id: olm5cz8k
     front: “Baş” ile “hekim” sözcüklerinden oluşan görev adı nasıl yazılır?
