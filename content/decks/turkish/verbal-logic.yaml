@@ -25,7 +25,7 @@ cards:
     falseStatement: Aralarında iki kişi bulunanların sıra numaraları farkı ikidir.
     visual: { kind: sentence, parts: [{ text: Oya, label: '1' }, { text: X, label: '2' }, { text: Y, label: '3' }, { text: Mert, label: '4' }, { text: Z, label: '5' }], highlight: [Mert] }
   - id: u8v8yiwa
-    front: Üç kişi çay, kahve ve ayrandan farklı birini içiyor. Ada ayran içiyor, Efe çay içmiyor. Efe ne içiyor?
+    front: Üç kişiden biri çay, biri kahve, biri ayran içiyor. Ada ayran içiyor, Efe çay içmiyor. Efe ne içiyor?
     back: Kahve
     explanation: Kesin bilgi önce yerleştirilir. Olumsuz öncül, kalan iki seçenekten birini eler.
     trueStatement: Çay, kahve ve ayrandan ayran ile çay elenirse kahve kesinleşir.
@@ -84,8 +84,8 @@ cards:
     front: Sekiz kişi üç kursa dağılıyor ve hiçbir kurs boş kalmıyor. Bir kursta en çok kaç kişi olabilir?
     back: Altı
     explanation: Bir grubu en büyük yapmak için ötekilere izin verilen en küçük sayı verilir.
-    trueStatement: Sekiz kişi boş kalmayan üç kursa dağılırsa bir kursta en çok altı kişi olur.
-    falseStatement: Sekiz kişi boş kalmayan üç kursa dağılırsa bir kursta en çok yedi kişi olur.
+    trueStatement: Sekiz kişi boş kalmayan üç kursa dağılırsa bir kursta altı kişi olabilir.
+    falseStatement: Sekiz kişi boş kalmayan üç kursa dağılırsa bir kursta yedi kişi olabilir.
     visual: { kind: table, headers: [Kurs, Kişi], rows: [[En kalabalık, '6'], [İkinci, '1'], [Üçüncü, '1']], highlight: [En kalabalık] }
   - id: c7m1zue4
     front: Yalnız iki takım vardır. Ayla ile Bora farklı, Bora ile Cenk de farklı takımdadır. Ayla ile Cenk için ne söylenir?
@@ -101,13 +101,13 @@ cards:
     trueStatement: Üç ve iki kişilik arabalarda ayrılmayan üçlü, büyük arabayı doldurur.
     falseStatement: Üç ve iki kişilik arabalarda ayrılmayan üçlünün yanına biri daha biner.
     visual: { kind: comparison, columns: [{ title: Üç kişilik, items: [K, L, M] }, { title: İki kişilik, items: [N, P] }], highlight: [İki kişilik] }
-  - id: dg4nbrw6
-    front: Bir kuyrukta Selin baştan dördüncü, sondan üçüncüdür. Kuyrukta kaç kişi vardır?
-    back: Altı kişi
-    explanation: İki sıra numarası toplanınca aynı kişi iki kez sayılır. Bu yüzden toplamdan bir çıkarılır.
-    trueStatement: Baştan dördüncü, sondan üçüncü olan biri altı kişilik kuyruktadır.
-    falseStatement: Baştan dördüncü, sondan üçüncü olan biri yedi kişilik kuyruktadır.
-    visual: { kind: sentence, parts: [{ text: ● ● ●, label: önde 3 kişi }, { text: Selin, label: '4.' }, { text: ● ●, label: arkada 2 kişi }], highlight: [Selin] }
+  - id: cu0hgxok
+    front: Ali, Banu ve Cem’den biri vazoyu kırdı. Ali “Banu kırdı.”, Banu ve Cem “Ben kırmadım.” diyor. Yalnız biri doğru söylüyorsa vazoyu kim kırdı?
+    back: Cem
+    explanation: Ali ile Banu’nun sözleri çeliştiğinden tek doğru söz bu ikisinden birinindir. Öyleyse üçüncü kişinin “Ben kırmadım.” sözü yanlıştır.
+    trueStatement: “Banu kırdı.” ve “Banu kırmadı.” yargılarından tam biri doğrudur.
+    falseStatement: “Banu kırdı.” ve “Banu kırmadı.” yargılarının ikisi de yanlış olabilir.
+    visual: { kind: table, headers: [Kıran, Doğru söyleyenler], rows: [[Ali, Banu ve Cem], [Banu, Ali ve Cem], [Cem, Yalnız Banu]], highlight: [Cem] }
   - id: sgxvwej5
     front: Sunumlar pazartesiden cumaya her gün bir tanedir. Efe, Su’dan tam üç gün sonra sunar ve cuma sunmaz. Su hangi gün sunar?
     back: Pazartesi
@@ -123,7 +123,7 @@ cards:
     falseStatement: Arda ve Cansu Berk’ten uzunsa üçünün en uzunu kesinlikle Arda’dır.
     visual: { kind: comparison, columns: [{ title: Kesin, items: [Berk en kısadır.] }, { title: Belirsiz, items: [Arda ile Cansu’nun sırası] }], highlight: [Kesin] }
   - id: mha2y8ep
-    front: Üç koltukta oturan A, B ve C’den A ile B yan yana değildir. Ortadaki koltukta kim oturur?
+    front: Düz bir sıradaki üç koltukta oturan A, B ve C’den A ile B yan yana değildir. Ortadaki koltukta kim oturur?
     back: C
     explanation: Ortadaki kişi herkese komşudur. Yan yana gelmeyen iki kişi uçlara geçmek zorundadır.
     trueStatement: Üç kişilik sırada yan yana olmayan iki kişi uçlarda oturur.
@@ -238,7 +238,7 @@ cards:
     front: 1’den 5’e numaralı dolaplardan Ela’nınki çift numaralıdır ve 3 numaralı dolaptan sonradır. Ela’nın dolabı hangisidir?
     back: 4 numaralı dolap
     explanation: Her öncül için olası değerler ayrı yazılır. Yanıt, iki listede de bulunan değerdir.
-    trueStatement: 1-5 arasında hem çift hem 3’ten büyük olan tek dolap numarası 4’tür.
+    trueStatement: 1-5 arasında hem çift hem 3’ten büyük olan yalnız bir dolap numarası vardır.
     falseStatement: 1-5 arasında hem çift hem 3’ten büyük olan iki dolap numarası vardır.
     visual: { kind: table, headers: [Koşul, Olası dolaplar], rows: [[Çift numaralı, '2, 4'], [3’ten sonra, '4, 5'], [İkisi birden, '4']], highlight: [İkisi birden] }
   - id: caf4seoe
@@ -277,7 +277,7 @@ cards:
     falseStatement: Doktor İzmir’de yaşıyorsa Bursa’da yaşayan kişi o doktor olabilir.
     visual: { kind: table, headers: [Kişi, Şehir, Doktorluk], rows: [[Ali, Bursa, Elenir], [Efe, Van, Elenir], [Can, İzmir, Doktor]], highlight: [Can] }
   - id: siylsu2o
-    front: Beş kişi üç şehirden birine gidiyor. Rize’ye yalnızca Ada, Kars’a iki kişi gidiyor. Üçüncü şehre kaç kişi gider?
+    front: Beş kişinin her biri üç şehirden birine gidiyor. Rize’ye yalnızca Ada, Kars’a iki kişi gidiyor. Üçüncü şehre kaç kişi gider?
     back: Kalan iki kişi
     explanation: “Yalnızca Ada” sözü hem kişiyi yerleştirir hem de o şehri başkalarına kapatır.
     trueStatement: “Rize’ye yalnızca Ada gitti.” öncülü Rize’ye tek kişi gittiğini gösterir.
