@@ -80,7 +80,7 @@ cards:
     visual: { kind: sentence, parts: [{ text: Oyunun ikinci }, { text: perdesi, label: tiyatro terimi }, { text: kısaydı. }] }
   - id: a1h9wauv
     front: Bir sözcüğün tek başına söylendiğinde akla gelen ilk anlamına ne denir?
-    back: Temel (gerçek) anlam
+    back: Temel anlam
     explanation: Sözlükte genellikle ilk sırada verilir. Sözcüğün öteki anlamları zamanla bundan doğar.
     trueStatement: “Çocuğun ayağı burkuldu.” cümlesinde “ayak” temel anlamındadır.
     falseStatement: “Çocuğun ayağı burkuldu.” cümlesinde “ayak” mecaz anlamındadır.
@@ -177,7 +177,7 @@ cards:
     falseStatement: “Kar” ile “kâr”, anlamları aynı olduğu için sesteş sayılmaz.
     visual: { kind: comparison, columns: [{ title: kar, items: [Kalın k ile okunur, Yağış türü] }, { title: kâr, items: [İnce k ile okunur, Kazanç] }] }
   - id: v9firtxg
-    front: “Gelmek” fiilinin olumsuzu “gelmemek”tir. Bu fiilin karşıt anlamlısı nedir?
+    front: Olumsuzu “gelmemek” olan “gelmek” fiilinin karşıt anlamlısı nedir?
     back: Gitmek
     explanation: Olumsuzluk, eylemin yapılmadığını bildirir. Karşıtlık için ters yönde başka bir kavram gerekir.
     trueStatement: “Gelmek” ile “gitmek” karşıt anlamlı sözcüklerdir.
