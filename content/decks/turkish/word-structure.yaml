@@ -332,7 +332,7 @@ cards:
     explanation: Arada “başlamak” fiili bulunsa da en küçük anlamlı parça bir addır.
     trueStatement: “Başlangıç” sözcüğünün kökü bir isimdir.
     falseStatement: “Başlangıç” sözcüğünün kökü bir fiildir.
-    visual: { kind: steps, steps: [baş (isim kökü), başla- (fiil gövdesi), başlangıç (isim gövdesi)], highlight: [baş (isim kökü)] }
+    visual: { kind: steps, steps: [baş (isim kökü), başla- (fiil gövdesi), başlan- (fiil gövdesi), başlangıç (isim gövdesi)], highlight: [baş (isim kökü)] }
   - id: jov8n3jx
     front: “Kitapçılarda” sözcüğündeki üç ekin türleri sırasıyla nelerdir?
     back: Yapım, çoğul ve durum eki
