@@ -18,7 +18,7 @@ test('score calculator', async ({ app, page }) => {
   await page.getByTestId('target-row').last().click();
   await captureScreen(app, 'score-row');
   await app.tap('common.close');
-  await app.tap('placement.provinces');
+  await page.getByRole('button', { name: 'İl Tümü' }).click();
   await page.getByRole('checkbox', { name: 'Ankara' }).click();
   await captureScreen(app, 'score-filter');
   await app.tap('placement.done');
