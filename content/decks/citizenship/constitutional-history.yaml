@@ -120,7 +120,7 @@ cards:
     explanation: Sendika, toplu sözleşme ve grev hakları da ilk kez bu metinle anayasal güvenceye kavuştu.
     trueStatement: Sosyal devlet ilkesi ilk kez 1961 Anayasası’nda yer aldı.
     falseStatement: Sosyal devlet ilkesi ilk kez 1982 Anayasası’nda yer aldı.
-    source: 1961 Anayasası m. 2, 46, 47
+    source: 1961 Anayasası m. 2, 47
     visual: { kind: comparison, columns: [{ title: 1924 Anayasası, items: [Klasik hak ve özgürlükler] }, { title: 1961 Anayasası, items: [Sosyal devlet, Sendika ve grev hakkı, Sosyal güvenlik hakkı] }], highlight: [1961 Anayasası] }
   - id: afuoqrwf
     front: 1961 Anayasası’nda TBMM, Millet Meclisi ile hangi meclisten oluşuyordu?
@@ -128,7 +128,7 @@ cards:
     explanation: Cumhuriyet dönemindeki tek çift meclisli düzen budur; 1982 Anayasası tek meclise döndü.
     trueStatement: 1961 Anayasası’nda TBMM’nin ikinci kanadı Cumhuriyet Senatosuydu.
     falseStatement: 1961 Anayasası’nda TBMM’nin ikinci kanadı Danışma Meclisiydi.
-    source: 1961 Anayasası m. 63
+    source: 1961 Anayasası
     visual: { kind: hierarchy, root: TBMM (1961 Anayasası), children: [{ label: Millet Meclisi, detail: 450 milletvekili }, { label: Cumhuriyet Senatosu, detail: "Seçilmiş, atanmış ve tabii üyeler" }], highlight: [Cumhuriyet Senatosu] }
   - id: i7uwp450
     front: Halkoylamasıyla kabul edilen ilk Türk anayasası hangisidir?
@@ -136,7 +136,7 @@ cards:
     explanation: 9 Temmuz 1961’deki oylama, Türkiye’nin ilk referandumudur.
     trueStatement: Halkoyuyla kabul edilen ilk Türk anayasası 1961 Anayasası’dır.
     falseStatement: Halkoyuyla kabul edilen ilk Türk anayasası 1924 Anayasası’dır.
-    source: 1961 Anayasası m. 157; Öğreti
+    source: 1961 Anayasası; Öğreti
     visual: { kind: table, headers: [Anayasa, Kabul yolu], rows: [["1876", Padişah fermanı], ["1921", TBMM’de kabul], ["1924", TBMM’de kabul], ["1961", Halkoylaması], ["1982", Halkoylaması]], highlight: ["1961"] }
   - id: l2o40whh
     front: “Devletin dini İslam’dır” hükmü anayasadan hangi yıl çıkarıldı?
@@ -146,14 +146,6 @@ cards:
     falseStatement: Devletin dinine ilişkin hüküm anayasadan 1937’de çıkarıldı.
     source: 1924 Anayasası m. 2 (1222 s. K.)
     visual: { shared: early-amendments, highlight: [Devletin dini hükmü çıkarıldı] }
-  - id: yt3aopbs
-    front: Laiklik, devletin bir niteliği olarak anayasaya hangi yıl girdi?
-    back: "1937"
-    explanation: Altı Atatürk ilkesi, 1924 Anayasası’nın ikinci maddesine birlikte eklendi.
-    trueStatement: Laiklik ilkesi anayasaya 1937’de girdi.
-    falseStatement: Laiklik ilkesi anayasaya 1924’te girdi.
-    source: 1924 Anayasası m. 2 (3115 s. K.)
-    visual: { shared: early-amendments, highlight: [Altı ilke anayasaya girdi] }
   - id: vledslj4
     front: Cumhuriyet, hangi anayasada yapılan değişiklikle ilan edildi?
     back: 1921 Anayasası
@@ -243,12 +235,12 @@ cards:
     source: 157 s. K.
     visual: { kind: hierarchy, root: 1961 Kurucu Meclisi, children: [{ label: Millî Birlik Komitesi, detail: Askerî kanat }, { label: Temsilciler Meclisi, detail: Sivil kanat }], highlight: [Millî Birlik Komitesi] }
   - id: v1hob92s
-    front: Bakanlar Kuruluna kanun hükmünde kararname çıkarma yetkisi ilk kez hangi yılın anayasa değişikliğiyle verildi?
+    front: Cumhuriyet döneminde Bakanlar Kuruluna kanun hükmünde kararname çıkarma yetkisi ilk kez hangi yılın anayasa değişikliğiyle verildi?
     back: "1971"
     explanation: 12 Mart Muhtırası’ndan sonraki değişiklikler yürütmeyi güçlendirdi; yetki 2017 değişikliğiyle kalktı.
     trueStatement: Kanun hükmünde kararname yetkisi anayasaya 1971’de girdi.
     falseStatement: Kanun hükmünde kararname yetkisi anayasaya 1937’de girdi.
-    source: 1961 Anayasası m. 64 (1488 s. K.)
+    source: 1961 Anayasası (1971 değişikliği)
     visual: { kind: hierarchy, root: 1971–1973 değişiklikleri, children: [{ label: KHK yetkisi verildi }, { label: TRT’nin özerkliği kaldırıldı }, { label: Askerî Yüksek İdare Mahkemesi kuruldu }, { label: Devlet Güvenlik Mahkemeleri kuruldu }], highlight: [KHK yetkisi verildi] }
   - id: fx357o0g
     front: Devlet Denetleme Kurulu ve Yükseköğretim Kurulu ilk kez hangi anayasada yer aldı?
@@ -272,7 +264,7 @@ cards:
     explanation: Korunan tek hüküm, devlet şeklinin cumhuriyet olduğuydu; 1982’de kapsam genişledi.
     trueStatement: Değiştirilemez hüküm ilk kez 1924 Anayasası’nda yer aldı.
     falseStatement: Değiştirilemez hüküm ilk kez 1982 Anayasası’nda yer aldı.
-    source: 1924 Anayasası m. 102
+    source: 1924 Anayasası; Öğreti
     visual: { kind: table, headers: [Anayasa, Değiştirilemez hüküm], rows: [["1921", Yok], ["1924", Devlet şekli], ["1961", Devlet şekli], ["1982", İlk üç madde]], highlight: ["1924"] }
   - id: fn2zrpb3
     front: Siyasi partileri “demokratik siyasi hayatın vazgeçilmez unsurları” olarak ilk kez hangi anayasa tanıdı?
@@ -282,21 +274,13 @@ cards:
     falseStatement: Siyasi partiler ilk kez 1924 Anayasası ile anayasal güvenceye kavuştu.
     source: 1961 Anayasası m. 56
     visual: { kind: timeline, events: [{ date: "1946", label: İlk çok partili genel seçim }, { date: "1950", label: İktidar seçimle değişti }, { date: "1961", label: Partiler anayasaya girdi }], highlight: [Partiler anayasaya girdi] }
-  - id: uoddxiyu
-    front: Osmanlı’da padişahın yetkilerini ilk kez sınırlayan ve anayasal gelişmelerin başlangıcı sayılan belge hangisidir?
-    back: Sened-i İttifak
-    explanation: Merkezî yönetim ile ayanlar arasında yapılmış iki taraflı bir belgedir.
-    trueStatement: Osmanlı’da ilk anayasal belge Sened-i İttifak kabul edilir.
-    falseStatement: Osmanlı’da ilk anayasal belge Islahat Fermanı kabul edilir.
-    source: Öğreti
-    visual: { shared: ottoman, highlight: [Sened-i İttifak] }
   - id: f677o7zk
     front: Kanun-ı Esasi’ye göre üyelerini padişahın ömür boyu görev yapmak üzere atadığı meclis hangisidir?
     back: Heyet-i Âyan (Âyan Meclisi)
     explanation: Parlamento iki kanatlıydı; öteki kanadın üyeleri seçimle geliyordu.
     trueStatement: Heyet-i Âyan üyelerini padişah atardı.
     falseStatement: Heyet-i Mebusan üyelerini padişah atardı.
-    source: Kanun-ı Esasi m. 42, 60, 62
+    source: Kanun-ı Esasi m. 42, 62
     visual: { kind: hierarchy, root: Meclis-i Umumi, children: [{ label: Heyet-i Âyan, detail: Padişah atar; ömür boyu }, { label: Heyet-i Mebusan, detail: Seçimle gelir; dört yıl }], highlight: [Heyet-i Âyan] }
   - id: vt20e43v
     front: 1909 Kanun-ı Esasi değişiklikleriyle hükûmet kime karşı sorumlu hâle getirildi?
@@ -304,7 +288,7 @@ cards:
     explanation: Böylece parlamenter düzene geçildi; padişahın sürgün yetkisi de aynı yıl kaldırıldı.
     trueStatement: 1909 değişiklikleriyle hükûmet Meclis-i Mebusana karşı sorumlu oldu.
     falseStatement: 1909 değişiklikleriyle hükûmet yalnızca padişaha karşı sorumlu oldu.
-    source: Kanun-ı Esasi m. 30 (1909)
+    source: Kanun-ı Esasi (1909 değişikliği)
     visual: { kind: comparison, columns: [{ title: 1876 metni, items: [Hükûmet padişaha sorumlu, Sürgün yetkisi var] }, { title: 1909 değişikliği, items: [Hükûmet Meclise sorumlu, Sürgün yetkisi yok] }], highlight: [1909 değişikliği] }
   - id: j2nutiyh
     front: Kadınlara milletvekili seçme ve seçilme hakkı hangi anayasada yapılan değişiklikle tanındı?
@@ -512,5 +496,5 @@ cards:
     explanation: Bu bölüm, anayasanın dayandığı temel görüşleri ve yapılış nedenini açıklıyordu.
     trueStatement: Başlangıç bölümü Cumhuriyet döneminde ilk kez 1961 Anayasası’nda yer aldı.
     falseStatement: Başlangıç bölümü Cumhuriyet döneminde ilk kez 1924 Anayasası’nda yer aldı.
-    source: 1961 Anayasası m. 156
+    source: 1961 Anayasası, Başlangıç
     visual: { kind: table, headers: [Anayasa, Başlangıç bölümü], rows: [["1924", Yok], ["1961", Var], ["1982", Var]], highlight: ["1961"] }

@@ -191,13 +191,13 @@ cards:
     source: 'Wikipedia, Portal:Current events, 1, 6 ve 10 Nisan 2026'
     visual: { shared: artemis, highlight: [Artemis II fırlatıldı] }
   - id: noxe9aai
-    front: Türkiye, 2026’da uzay keşfine ilişkin ABD öncülüğündeki hangi belgeye katılan 71. ülke oldu?
+    front: Türkiye, 2026’da uzay keşfine ilişkin ABD öncülüğündeki hangi belgeye katıldı?
     back: Artemis Mutabakatı (Artemis Anlaşmaları)
     explanation: Katılımı Dışişleri Bakanlığı duyurdu. Belge, NASA’nın Ay programıyla aynı adı taşır.
     trueStatement: Türkiye’nin 2026’da katıldığı Artemis Mutabakatı uzayın keşfiyle ilgilidir.
     falseStatement: Türkiye’nin 2026’da katıldığı Artemis Mutabakatı kutup denizciliğiyle ilgilidir.
     source: 'Wikipedia, Portal:Current events, 1 Eylül 2026'
-    visual: { kind: illustration, icon: rocket, caption: 'Türkiye, Artemis Mutabakatı’na katılan 71. ülke' }
+    visual: { kind: illustration, icon: rocket, caption: 'Türkiye, Artemis Mutabakatı’na 2026’da katıldı' }
   - id: wd2cyy4y
     front: Ağustos 2026’da Mekke Ortak Savunma Anlaşması’nı Türkiye ile birlikte hangi iki ülke imzaladı?
     back: Suudi Arabistan ve Pakistan

@@ -192,11 +192,11 @@ cards:
     falseStatement: Fındık üretiminde ikinci bölge Ege’dir.
     visual: { kind: map, provinces: [Sakarya, Kocaeli] }
   - id: a1610r8x
-    front: Türkiye’de pamuk üretiminde ilk sırada hangi il yer alır (2023)?
+    front: Türkiye’de pamuk üretiminde ilk sırada hangi il yer alır (2020)?
     back: Şanlıurfa
     explanation: Sulama yaygınlaşınca üretimin ağırlığı Çukurova ve Ege’den Güneydoğu’ya kaymıştır.
-    trueStatement: 2023’te en çok pamuk Şanlıurfa’da üretildi.
-    falseStatement: 2023’te en çok pamuk Adana’da üretildi.
+    trueStatement: 2020’de en çok pamuk Şanlıurfa’da üretildi.
+    falseStatement: 2020’de en çok pamuk Adana’da üretildi.
     visual: { kind: map, provinces: [Şanlıurfa, Diyarbakır, Aydın, Hatay], caption: Başlıca pamuk üreticileri }
   - id: leupg09l
     front: Pamuk, kozaların açıldığı hasat döneminde nasıl bir hava ister?
@@ -213,11 +213,11 @@ cards:
     falseStatement: Iğdır Ovası’nın iklimi çay yetişmesine uygundur.
     visual: { kind: map, provinces: [Iğdır] }
   - id: nlj2xggo
-    front: Türkiye’de şeker pancarı üretiminde ilk sırada hangi il yer alır (2023)?
+    front: Türkiye’de şeker pancarı üretiminde ilk sırada hangi il yer alır (2020)?
     back: Konya
     explanation: Bitki sulanan karasal ovalarda iyi yetişir; ilde birden çok şeker fabrikası vardır.
-    trueStatement: 2023’te en çok şeker pancarı Konya’da üretildi.
-    falseStatement: 2023’te en çok şeker pancarı Antalya’da üretildi.
+    trueStatement: 2020’de en çok şeker pancarı Konya’da üretildi.
+    falseStatement: 2020’de en çok şeker pancarı Antalya’da üretildi.
     visual: { kind: map, provinces: [Konya] }
   - id: mg92v835
     front: Burdur ve Denizli’de yetiştirilen, kokulu tohumu içki ve ilaç sanayisinde kullanılan bitki hangisidir?
@@ -290,11 +290,11 @@ cards:
     falseStatement: Anamur ve Alanya fındık üretimiyle tanınır.
     visual: { kind: map, markers: [{ label: Alanya, lat: 36.54, lon: 32.0 }, { label: Anamur, lat: 36.08, lon: 32.84 }] }
   - id: b6wn56h5
-    front: Kuru incir üretiminde Türkiye’de ilk sırada hangi il yer alır (2023)?
+    front: İncir üretiminde Türkiye’de ilk sırada hangi il yer alır (2024)?
     back: Aydın
     explanation: Büyük Menderes havzasının ılık kışı ve kuru yazı, ihraç edilen sarılop çeşidine uygundur.
-    trueStatement: 2023’te en çok incir Aydın’da üretildi.
-    falseStatement: 2023’te en çok incir Malatya’da üretildi.
+    trueStatement: 2024’te en çok incir Aydın’da üretildi.
+    falseStatement: 2024’te en çok incir Malatya’da üretildi.
     visual: { kind: map, provinces: [Aydın] }
   - id: z1io9tl8
     front: Çekirdeksiz kuru üzüm üretiminin merkezi olan il hangisidir?
@@ -325,11 +325,11 @@ cards:
     falseStatement: Çiçeklenme dönemindeki don kayısı rekoltesini artırır.
     visual: { kind: steps, steps: [Ilık hava ağaçları uyandırır, Çiçekler açar, Geç don çiçekleri öldürür, Rekolte düşer], highlight: [Geç don çiçekleri öldürür] }
   - id: wl9rfg47
-    front: Türkiye’de elma üretiminde ilk sırada hangi il yer alır (2023)?
+    front: Türkiye’deki elma üretiminin yaklaşık dörtte birini tek başına hangi il sağlar (2021)?
     back: Isparta
     explanation: Eğirdir çevresinin serin iklimi uygundur; Karaman ve Niğde de büyük üreticidir.
-    trueStatement: 2023’te en çok elma Isparta’da üretildi.
-    falseStatement: 2023’te en çok elma Şanlıurfa’da üretildi.
+    trueStatement: 2021’de elmanın yaklaşık dörtte biri Isparta’da üretildi.
+    falseStatement: 2021’de elmanın yaklaşık dörtte biri Şanlıurfa’da üretildi.
     visual: { kind: map, provinces: [Isparta], markers: [{ label: Eğirdir, lat: 37.87, lon: 30.85 }] }
   - id: h0wqwezq
     front: Şanlıurfa, Gaziantep ve Siirt’in kıraç arazilerinde yetişen, kuraklığa dayanıklı sert kabuklu meyve hangisidir?
@@ -346,11 +346,11 @@ cards:
     falseStatement: Kırmızı mercimek en çok Marmara’da üretilir.
     visual: { kind: map, provinces: [Şanlıurfa, Diyarbakır, Mardin, Batman] }
   - id: za0jas77
-    front: Nohut ve yeşil mercimek üretiminde hangi coğrafi bölge başta gelir (2023)?
+    front: Nohut ve yeşil mercimek üretimi hangi coğrafi bölgede yoğunlaşır?
     back: İç Anadolu
     explanation: Az suyla yetişen bu baklagiller Ankara, Yozgat ve Konya’da tahılla dönüşümlü ekilir.
-    trueStatement: 2023’te yeşil mercimek en çok İç Anadolu’da üretildi.
-    falseStatement: 2023’te yeşil mercimek en çok Ege’de üretildi.
+    trueStatement: Nohut ve yeşil mercimek üretimi İç Anadolu’da yoğunlaşır.
+    falseStatement: Nohut ve yeşil mercimek üretimi Ege’de yoğunlaşır.
     visual: { kind: map, provinces: [Ankara, Yozgat, Konya, Kırşehir] }
   - id: pd26fzjw
     front: Baklagiller, köklerindeki bakteriler sayesinde toprağı hangi element bakımından zenginleştirir?
@@ -612,11 +612,11 @@ cards:
     falseStatement: İpek böceği zeytin yaprağıyla beslenir.
     visual: { kind: steps, steps: [Tırtıl dut yaprağı yer, Koza örer, Kozadan ipek çekilir], highlight: [Tırtıl dut yaprağı yer] }
   - id: y51d9d3e
-    front: Geleneksel merkezi Bursa olan ipek böceği kozası üretiminde 2023’te hangi il ilk sıradaydı?
+    front: Geleneksel merkezi Bursa olan ipek böceği kozası üretiminde 2017’de hangi il ilk sıradaydı?
     back: Diyarbakır
     explanation: Üretim Kulp ilçesinde yoğunlaşır; Bursa’da sanayileşme ve yapay ipek kozacılığı geriletmiştir.
-    trueStatement: 2023’te en çok yaş koza Diyarbakır’da üretildi.
-    falseStatement: 2023’te en çok yaş koza Erzurum’da üretildi.
+    trueStatement: 2017’de en çok yaş koza Diyarbakır’da üretildi.
+    falseStatement: 2017’de en çok yaş koza Erzurum’da üretildi.
     visual: { kind: map, provinces: [Diyarbakır], markers: [{ label: Kulp, lat: 38.5, lon: 41.01 }] }
   - id: zv4725fq
     front: Türkiye’de avlanan deniz balıklarının en büyük bölümü hangi denizden çıkar?

@@ -360,13 +360,6 @@ cards:
     trueStatement: Türkiye’nin en kısa kara sınırı Azerbaycan iledir.
     falseStatement: Türkiye’nin en kısa kara sınırı Gürcistan iledir.
     visual: { kind: map, provinces: [Iğdır], markers: [{ label: Nahçıvan sınırı, lat: 39.66, lon: 44.79 }] }
-  - id: rzz86jfu
-    front: Türkiye’nin 1639 Kasr-ı Şirin Antlaşması’na dayanan en eski sınırı hangi ülkeyledir?
-    back: İran
-    explanation: Dağlık araziden geçen bu sınır, sonraki küçük düzeltmeler dışında ana hatlarını korumuştur.
-    trueStatement: Türkiye’nin en eski kara sınırı İran iledir.
-    falseStatement: Türkiye’nin en eski kara sınırı Irak iledir.
-    visual: { kind: map, provinces: [Iğdır, Ağrı, Van, Hakkâri], caption: İran sınırındaki iller }
   - id: w39ggecc
     front: Türkiye’nin kara sınırı bulunan kaç komşusu vardır?
     back: Sekiz

@@ -166,13 +166,6 @@ cards:
     trueStatement: Bölgeler arasındaki üretim farklılıkları iç ticareti artırır.
     falseStatement: Bölgeler arasındaki üretim farklılıkları iç ticareti azaltır.
     visual: { kind: steps, steps: [İklim ve kaynaklar farklıdır, Bölgeler farklı ürünler üretir, Bölgeler arasında alım satım artar], highlight: [Bölgeler arasında alım satım artar] }
-  - id: oooxu9in
-    front: İpekli dokumacılığın geleneksel merkezi olan, Koza Han’ın bulunduğu il hangisidir?
-    back: Bursa
-    explanation: Dut ağaçlarına dayalı ipek böcekçiliği, kentte güçlü bir dokuma geleneği doğurmuştur.
-    trueStatement: İpekli dokumanın geleneksel merkezi Bursa’dır.
-    falseStatement: İpekli dokumanın geleneksel merkezi Kars’tır.
-    visual: { kind: map, caption: İpekli dokumanın merkezi, provinces: [Bursa] }
   - id: gpvdjiwq
     front: Havlu, bornoz ve ev tekstili ihracatıyla tanınan Ege ili hangisidir?
     back: Denizli
@@ -362,13 +355,6 @@ cards:
     trueStatement: Türkiye’nin millî gelirinde en büyük pay hizmet sektörünündür.
     falseStatement: Türkiye’nin millî gelirinde en büyük pay sanayi sektörünündür.
     visual: { kind: table, caption: Millî gelirdeki paya göre (2024), headers: [Sektör, Sıra], rows: [[Hizmet, '1'], [Sanayi, '2'], [Tarım, '3']], highlight: [Hizmet] }
-  - id: xwdsdqo2
-    front: Türkiye, 1980’deki 24 Ocak Kararları ile ithal ikamesini bırakıp hangi büyüme modeline geçmiştir?
-    back: İhracata dayalı, dışa açık büyüme
-    explanation: İç pazarı korumak yerine dış satım özendirilmiş, dış ticaret hacmi hızla büyümüştür.
-    trueStatement: Türkiye 1980’den sonra ihracata dayalı büyümeye yönelmiştir.
-    falseStatement: Türkiye 1980’den sonra ithal ikameci büyümeye yönelmiştir.
-    visual: { shared: milestones, highlight: [İhracata dayalı büyümeye geçiş] }
   - id: vvw3cr9e
     front: 1996’dan itibaren Türkiye ile AB arasında sanayi ürünlerinin vergisiz dolaşmasını sağlayan düzenleme nedir?
     back: Gümrük Birliği

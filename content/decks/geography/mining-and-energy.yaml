@@ -308,11 +308,11 @@ cards:
     falseStatement: Sarayönü’nde yatakları bulunan sıvı metal antimondur.
     visual: { shared: metal-uses, highlight: [Cıva] }
   - id: du3c511n
-    front: Türkiye’nin bilinen en büyük manganez rezervi hangi ilçededir?
+    front: Ulukent yatağıyla manganez madenciliğinde öne çıkan ilçe hangisidir?
     back: Tavas (Denizli)
     explanation: Manganez, demiri çeliğe dönüştürürken sertlik kazandırmak ve kükürdü gidermek için kullanılır.
-    trueStatement: En büyük manganez rezervimiz Denizli’nin Tavas ilçesindedir.
-    falseStatement: En büyük manganez rezervimiz Mardin’in Mazıdağı ilçesindedir.
+    trueStatement: Denizli’nin Tavas ilçesi manganez yatağıyla tanınır.
+    falseStatement: Mardin’in Mazıdağı ilçesi manganez yatağıyla tanınır.
     visual: { kind: map, provinces: [Denizli], markers: [{ label: Tavas, lat: 37.57, lon: 29.07 }] }
   - id: zyxil83x
     front: Çankırı, Iğdır-Tuzluca ve Kars-Kağızman’daki yer altı ocaklarından ne çıkarılır?

@@ -706,13 +706,6 @@ cards:
     trueStatement: Konik kubbeli evler Harran’ın simgesidir.
     falseStatement: Konik kubbeli evler Safranbolu’nun simgesidir.
     visual: { kind: map, provinces: [Şanlıurfa], markers: [{ label: Harran, lat: 36.86, lon: 39.03 }] }
-  - id: pmxqjjap
-    front: Köy Kanunu’na göre nüfusu kaçın altında olan yerleşmeler köy sayılır?
-    back: '2.000'
-    explanation: 1924 tarihli kanun nüfusu ölçüt alır; 20.000’i aşan yerleri şehir sayar.
-    trueStatement: Köy Kanunu, nüfusu 2.000’den az olan yerleri köy sayar.
-    falseStatement: Köy Kanunu, nüfusu 20.000’den az olan her yeri köy sayar.
-    visual: { kind: table, headers: [Yerleşme, Nüfus], rows: [[Köy, 2.000’den az], [Kasaba, 2.000–20.000], [Şehir, 20.000’den çok]], highlight: [Köy], caption: Köy Kanunu’ndaki ayrım }
   - id: a98g483w
     front: Kır ve kent yerleşmelerini ayırmada nüfus dışındaki en temel ölçüt nedir?
     back: Egemen ekonomik faaliyet
@@ -749,7 +742,7 @@ cards:
     falseStatement: Soma ve Murgul deniz turizmiyle gelişmiştir.
     visual: { kind: map, markers: [{ label: Soma, lat: 39.19, lon: 27.61 }, { label: Divriği, lat: 39.37, lon: 38.12 }, { label: Murgul, lat: 41.28, lon: 41.56 }] }
   - id: itpx5hru
-    front: Türkiye’nin ilk “sakin şehir” (Cittaslow) unvanlı ilçesi hangisidir?
+    front: Türkiye’nin ilk “sakin şehir” (Cittaslow) ünvanlı ilçesi hangisidir?
     back: Seferihisar (İzmir)
     explanation: 2009’da ağa katılmıştır; bu ağ yerel kimliği ve doğayı koruyan küçük kentleri birleştirir.
     trueStatement: Türkiye’nin ilk sakin şehri Seferihisar’dır.

@@ -307,13 +307,6 @@ cards:
     trueStatement: Mağara içindeki Saint Pierre Kilisesi Hatay’dadır.
     falseStatement: Mağara içindeki Saint Pierre Kilisesi Mersin’dedir.
     visual: { kind: map, provinces: [Hatay], markers: [{ label: Saint Pierre, lat: 36.21, lon: 36.18 }] }
-  - id: ddwu6ihq
-    front: Her aralık ayında Şebiarus törenleriyle inanç turizminin canlandığı il hangisidir?
-    back: Konya
-    explanation: Mevlânâ’nın ölüm yıl dönümündeki törenler, kente kış mevsiminde de ziyaretçi çeker.
-    trueStatement: Şebiarus törenlerinin merkezi Konya’dır.
-    falseStatement: Şebiarus törenlerinin merkezi Nevşehir’dir.
-    visual: { kind: map, provinces: [Konya], markers: [{ label: Mevlânâ Müzesi, lat: 37.87, lon: 32.5 }] }
   - id: noaetlqe
     front: Deyrulzafaran ve Mor Gabriel Süryani manastırları hangi ildedir?
     back: Mardin

@@ -223,13 +223,6 @@ cards:
     trueStatement: 2023’te Ankara-Sivas yüksek hızlı tren hattı açılmıştır.
     falseStatement: 2023’te Ankara-Samsun yüksek hızlı tren hattı açılmıştır.
     visual: { kind: map, provinces: [Ankara, Sivas], paths: [{ label: Yüksek hızlı tren, style: route, points: [[39.93, 32.85], [39.85, 33.5], [39.64, 34.47], [39.78, 34.8], [39.8, 35.2], [39.87, 36.6], [39.75, 37.02]] }] }
-  - id: whptcufm
-    front: Anadolu’da yapımına 1856’da başlanan ilk demir yolu hangi iki kent arasındadır?
-    back: İzmir-Aydın
-    explanation: İngiliz sermayesiyle yapılan hat, verimli ovaların incir ve pamuk gibi ürünlerini limana taşımıştır.
-    trueStatement: Anadolu’nun ilk demir yolu İzmir-Aydın hattıdır.
-    falseStatement: Anadolu’nun ilk demir yolu Mersin-Adana hattıdır.
-    visual: { kind: map, provinces: [İzmir, Aydın], paths: [{ label: İlk hat, style: route, points: [[38.44, 27.15], [38.16, 27.36], [37.95, 27.37], [37.87, 27.6], [37.85, 27.84]] }] }
   - id: ww6z35xp
     front: İstanbul Boğazı’nı deniz tabanındaki tüp tünelle geçen demir yolu sistemi hangisidir?
     back: Marmaray

@@ -371,7 +371,7 @@ cards:
     falseStatement: Anadolu Selçuklularında ikta kayıtlarını çaşnigir tutardı.
     visual: { shared: officials, highlight: [Pervaneci] }
   - id: qge6yx2d
-    front: Anadolu Selçuklularında donanma komutanına hangi unvan verilirdi?
+    front: Anadolu Selçuklularında donanma komutanına hangi ünvan verilirdi?
     back: Reisü’l-bahr (melikü’s-sevahil)
     explanation: Sinop ve Alanya tersaneleriyle gelişen denizcilik, devleti Büyük Selçuklulardan ayırır.
     trueStatement: Anadolu Selçuklularında donanmayı reisü’l-bahr yönetirdi.
@@ -521,9 +521,9 @@ cards:
     front: Vahdet-i vücut düşüncesinin öncüsü olan ve “Şeyhü’l-Ekber” diye anılan Endülüslü mutasavvıf kimdir?
     back: Muhyiddin İbnü’l-Arabi
     explanation: Bir süre Konya ve Malatya’da yaşadı; görüşlerini öğrencisi Sadreddin Konevi yaydı.
-    trueStatement: Şeyhü’l-Ekber unvanı Muhyiddin İbnü’l-Arabi için kullanılır.
-    falseStatement: Şeyhü’l-Ekber unvanı Hoca Dehhani için kullanılır.
-    visual: { kind: table, headers: [Mutasavvıf, Unvanı], rows: [[İbnü’l-Arabi, Şeyhü’l-Ekber], [Bahaeddin Veled, Sultanü’l-Ulema], [Ahmet Yesevi, Pir-i Türkistan]], highlight: [İbnü’l-Arabi] }
+    trueStatement: Şeyhü’l-Ekber ünvanı Muhyiddin İbnü’l-Arabi için kullanılır.
+    falseStatement: Şeyhü’l-Ekber ünvanı Hoca Dehhani için kullanılır.
+    visual: { kind: table, headers: [Mutasavvıf, Ünvanı], rows: [[İbnü’l-Arabi, Şeyhü’l-Ekber], [Bahaeddin Veled, Sultanü’l-Ulema], [Ahmet Yesevi, Pir-i Türkistan]], highlight: [İbnü’l-Arabi] }
   - id: dg2wv5le
     front: XIII. yüzyılda Akşehir’de yaşadığı kabul edilen, fıkralarıyla toplumu eleştiren halk bilgesi kimdir?
     back: Nasreddin Hoca
@@ -587,10 +587,3 @@ cards:
     trueStatement: Deli Dumrul hikâyesi Dede Korkut Kitabı’nda yer alır.
     falseStatement: Deli Dumrul hikâyesi Danişmentname’de yer alır.
     visual: { shared: epics, highlight: [Dede Korkut] }
-  - id: pthhfgdl
-    front: Anadolu Selçuklularında mülkiyeti devlete ait olan ve ikta olarak dağıtılabilen topraklara ne denirdi?
-    back: Mirî arazi
-    explanation: Köylü bu toprağı işler ve vergisini öder; ancak satamaz veya vakfedemezdi.
-    trueStatement: Selçuklularda devlete ait topraklara mirî arazi denirdi.
-    falseStatement: Selçuklularda devlete ait topraklara mülk arazi denirdi.
-    visual: { kind: table, headers: [Arazi, Kime ait], rows: [[Mirî, Devlete], [Mülk, Kişiye], [Vakıf, Hayır kurumuna]], highlight: [Mirî] }

@@ -121,7 +121,7 @@ cards:
   - id: xgt8gft2
     front: 1925-1938 arasında dışişleri bakanlığı yapan ve Montrö’de Türk heyetini yöneten kimdir?
     back: Tevfik Rüştü Aras
-    explanation: Hekim kökenlidir; Balkan Antantı ile Sadabat Paktı’nı da Türkiye adına o imzaladı.
+    explanation: Hekim kökenlidir; Balkan Antantı’nı da Türkiye adına o imzaladı.
     trueStatement: Montrö’de Türk heyetine Tevfik Rüştü Aras başkanlık etti.
     falseStatement: Montrö’de Türk heyetine İsmet İnönü başkanlık etti.
     visual: { kind: table, headers: [Konferans, Türk baş delegesi], rows: [[Lozan (1922-1923), İsmet Paşa], [Haliç (1924), Fethi Bey], [Montrö (1936), Tevfik Rüştü Aras]], highlight: [Montrö (1936)] }

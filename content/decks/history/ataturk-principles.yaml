@@ -402,7 +402,7 @@ cards:
     explanation: 1916’da 16. Kolordu komutanıyken “paşa” oldu; Çanakkale’de albaylığa yükselmişti.
     trueStatement: Mustafa Kemal, Kafkas Cephesi’nde görevliyken general oldu.
     falseStatement: Mustafa Kemal, Trablusgarp’ta görevliyken general oldu.
-    visual: { kind: table, headers: [Görev yeri, Aldığı rütbe], rows: [[Trablusgarp, Binbaşı], [Sofya, Yarbay], [Çanakkale, Albay], [Kafkas Cephesi, General (mirliva)]], highlight: [Kafkas Cephesi] }
+    visual: { kind: table, headers: [Dönem, Aldığı rütbe], rows: [[Trablusgarp Savaşı, Binbaşı], [Sofya ataşeliği, Yarbay], [Çanakkale Cephesi, Albay], [Kafkas Cephesi, General (mirliva)]], highlight: [Kafkas Cephesi] }
   - id: cifv0n8s
     front: Mustafa Kemal 1917 sonundaki Almanya gezisinde hangi veliahda eşlik etti?
     back: Vahdettin

@@ -68,7 +68,7 @@ sharedVisuals:
       - { date: 1928, label: Uluslararası rakamlar }
       - { date: 1931, label: Ölçüler Kanunu }
       - { date: Haziran 1934, label: Soyadı Kanunu }
-      - { date: Kasım 1934, label: Lakap ve unvanlar kaldırıldı }
+      - { date: Kasım 1934, label: Lakap ve ünvanlar kaldırıldı }
       - { date: Aralık 1934, label: Dinî kıyafet düzenlemesi }
       - { date: 1935, label: Pazar tatili }
   units:
@@ -368,11 +368,11 @@ cards:
     falseStatement: Yetişkinlere yeni harfleri öğretmek için sıbyan mektepleri açıldı.
     visual: { kind: steps, steps: [Yeni harfler kabul edildi, Millet Mektepleri açıldı, Okuryazarlık arttı], highlight: [Millet Mektepleri açıldı] }
   - id: t9alwnqe
-    front: 24 Kasım 1928 tarihli Millet Mektepleri Talimatnamesi Mustafa Kemal’e hangi unvanı verdi?
+    front: 24 Kasım 1928 tarihli Millet Mektepleri Talimatnamesi Mustafa Kemal’e hangi ünvanı verdi?
     back: Başöğretmen
     explanation: Bu tarih 1981’den beri Öğretmenler Günü olarak kutlanır.
-    trueStatement: Mustafa Kemal, Başöğretmen unvanını 1928’de aldı.
-    falseStatement: Mustafa Kemal, Başöğretmen unvanını 1921’de aldı.
+    trueStatement: Mustafa Kemal, Başöğretmen ünvanını 1928’de aldı.
+    falseStatement: Mustafa Kemal, Başöğretmen ünvanını 1921’de aldı.
     visual: { shared: education, highlight: [Millet Mektepleri Talimatnamesi] }
   - id: y7607wf0
     front: Mustafa Kemal yeni harfleri Ağustos 1928’de halka İstanbul’un neresinde duyurdu?
@@ -486,13 +486,6 @@ cards:
     trueStatement: Musiki Muallim Mektebi 1924’te Ankara’da açıldı.
     falseStatement: Darülelhan 1924’te Ankara’da açıldı.
     visual: { kind: timeline, events: [{ date: 1924, label: Musiki Muallim Mektebi }, { date: 1934, label: Özsoy operası }, { date: 1936, label: Ankara Devlet Konservatuvarı }], highlight: [Musiki Muallim Mektebi] }
-  - id: sueb9xwq
-    front: İran Şahı’nın 1934’teki ziyareti için Ahmet Adnan Saygun’un bestelediği opera hangisidir?
-    back: Özsoy
-    explanation: Konusunu Şehname’den alan eser, Türk ve İran halklarının kardeşliğini işler.
-    trueStatement: Özsoy operası, İran Şahı’nın ziyareti için bestelendi.
-    falseStatement: Özsoy operası, İngiltere Kralı’nın ziyareti için bestelendi.
-    visual: { kind: table, headers: [Özsoy (1934), Bilgi], rows: [[Besteci, Ahmet Adnan Saygun], [Metin, Münir Hayri Egeli], [Konuk, Rıza Şah Pehlevi]], highlight: [Besteci] }
   - id: bkk6u958
     front: Osmanlı’dan kalan Sanayi-i Nefise Mektebi, Atatürk döneminde hangi adı aldı?
     back: Güzel Sanatlar Akademisi
@@ -585,12 +578,12 @@ cards:
     falseStatement: Atatürk soyadını Türk Dil Kurumu bir kararla verdi.
     visual: { kind: timeline, events: [{ date: 21 Haziran 1934, label: Soyadı Kanunu }, { date: 24 Kasım 1934, label: TBMM Atatürk soyadını verdi }, { date: Aralık 1934, label: Bu soyadı başkalarına yasaklandı }], highlight: [TBMM Atatürk soyadını verdi] }
   - id: ni6o0rwy
-    front: 1934’te ağa, efendi, bey ve paşa gibi unvanların kaldırılmasıyla ne amaçlandı?
+    front: 1934’te ağa, efendi, bey ve paşa gibi ünvanların kaldırılmasıyla ne amaçlandı?
     back: Toplumsal eşitliği sağlamak
     explanation: Yurttaşlar kanun önünde ve resmî belgelerde yalnız adlarıyla anılacaktı.
-    trueStatement: Ağa ve paşa gibi unvanlar 1934’te kaldırıldı.
-    falseStatement: Ağa ve paşa gibi unvanlar 1922’de kaldırıldı.
-    visual: { shared: social, highlight: [Lakap ve unvanlar kaldırıldı] }
+    trueStatement: Ağa ve paşa gibi ünvanlar 1934’te kaldırıldı.
+    falseStatement: Ağa ve paşa gibi ünvanlar 1922’de kaldırıldı.
+    visual: { shared: social, highlight: [Lakap ve ünvanlar kaldırıldı] }
   - id: bd2mg4e1
     front: Aralık 1934 tarihli kanun, din görevlilerinin ruhani kıyafetlerini kural olarak nerede giymesine izin verdi?
     back: İbadet yerlerinde ve ayinlerde
@@ -696,13 +689,6 @@ cards:
     trueStatement: Etibank, madencilik ve enerji alanında çalışmak üzere kuruldu.
     falseStatement: Etibank, tarım ve hayvancılık alanında çalışmak üzere kuruldu.
     visual: { shared: banks, highlight: [Etibank (1935)] }
-  - id: gr9awvny
-    front: Yer altı kaynaklarını bulup incelemek için 1935’te kurulan enstitü hangisidir?
-    back: Maden Tetkik ve Arama Enstitüsü (MTA)
-    explanation: Arama işi bu kuruma, bulunan yatakların işletilmesi Etibank’a verildi.
-    trueStatement: MTA, yer altı kaynaklarını araştırmak için 1935’te kuruldu.
-    falseStatement: MTA, yer altı kaynaklarını araştırmak için 1923’te kuruldu.
-    visual: { kind: comparison, columns: [{ title: MTA, items: [Arar, İnceler] }, { title: Etibank, items: [İşletir, Finanse eder] }], highlight: [MTA] }
   - id: n29ckw7s
     front: Esnaf ve küçük sanatkâra kredi vermek için 1938’de çalışmaya başlayan banka hangisidir?
     back: Halk Bankası
@@ -738,13 +724,6 @@ cards:
     trueStatement: İlk entegre demir çelik fabrikası Karabük’te kuruldu.
     falseStatement: İlk entegre demir çelik fabrikası İskenderun’da kuruldu.
     visual: { kind: map, provinces: [Karabük] }
-  - id: i1rfulod
-    front: 1926’da açılan Alpullu ve Uşak fabrikaları hangi ürünü üretiyordu?
-    back: Şeker
-    explanation: Un ve pamuklu kumaşla birlikte “üç beyaz” denen temel mallarda dışa bağımlılığı azaltmak hedeflendi.
-    trueStatement: 1926’da Alpullu ve Uşak’ta şeker fabrikaları açıldı.
-    falseStatement: 1926’da Alpullu ve Uşak’ta kâğıt fabrikaları açıldı.
-    visual: { kind: map, markers: [{ label: Alpullu, lat: 41.37, lon: 27.14 }, { label: Uşak, lat: 38.68, lon: 29.41 }] }
   - id: fjid61mz
     front: İlk sanayi planı kapsamında 1936’da üretime başlayan kâğıt fabrikası nerededir?
     back: İzmit
@@ -787,13 +766,6 @@ cards:
     trueStatement: 1925’te devletleştirilen Reji İdaresi tütün tekelini yürütüyordu.
     falseStatement: 1925’te devletleştirilen Reji İdaresi kömür tekelini yürütüyordu.
     visual: { kind: steps, steps: [Yabancı sermayeli Reji, 1925’te devletleştirme, Devlet tekeli], highlight: [Yabancı sermayeli Reji] }
-  - id: sck516x7
-    front: Atatürk döneminde ulaşım yatırımlarında hangi ulaşım türüne öncelik verildi?
-    back: Demir yolu
-    explanation: Yabancı şirketlerin hatları satın alındı ve ağ Ankara’nın doğusuna uzatıldı.
-    trueStatement: Atatürk döneminde ulaşımda demir yoluna öncelik verildi.
-    falseStatement: Atatürk döneminde ulaşımda otoyollara öncelik verildi.
-    visual: { kind: map, markers: [{ label: Kayseri (1927), lat: 38.72, lon: 35.48 }, { label: Sivas (1930), lat: 39.75, lon: 37.02 }], paths: [{ label: Yeni hat, style: route, points: [[39.93, 32.85], [39.85, 33.5], [39.64, 34.47], [38.72, 35.48], [39.35, 36.41], [39.75, 37.02]] }] }
   - id: pmd905o8
     front: Modern tarımı çiftçiye örnekle göstermek için Atatürk’ün 1925’te Ankara’da kurduğu işletme hangisidir?
     back: Gazi (Atatürk) Orman Çiftliği
@@ -808,13 +780,6 @@ cards:
     trueStatement: Yüksek Ziraat Enstitüsü 1933’te Ankara’da açıldı.
     falseStatement: Halkalı Ziraat Mektebi 1933’te Ankara’da açıldı.
     visual: { kind: timeline, events: [{ date: 1925, label: Gazi Orman Çiftliği }, { date: 1929, label: Zirai Kredi Kooperatifleri Kanunu }, { date: 1933, label: Yüksek Ziraat Enstitüsü }, { date: 1938, label: Toprak Mahsulleri Ofisi }], highlight: [Yüksek Ziraat Enstitüsü] }
-  - id: zcc1aco1
-    front: Buğday fiyatlarını dengelemek ve üreticiden ürün almak için 1938’de kurulan kuruluş hangisidir?
-    back: Toprak Mahsulleri Ofisi
-    explanation: Daha önce Ziraat Bankasının yürüttüğü alım ve depolama işini devraldı.
-    trueStatement: Toprak Mahsulleri Ofisi 1938’de kuruldu.
-    falseStatement: Toprak Mahsulleri Ofisi 1923’te kuruldu.
-    visual: { kind: steps, steps: [Buğday fiyatları düştü, Devlet destekleme alımına başladı, Toprak Mahsulleri Ofisi kuruldu], highlight: [Toprak Mahsulleri Ofisi kuruldu] }
   - id: mv7w8lmh
     front: Cumhuriyet döneminin ilk genel nüfus sayımı hangi yıl yapıldı?
     back: 1927

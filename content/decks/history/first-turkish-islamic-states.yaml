@@ -58,7 +58,7 @@ sharedVisuals:
       - [Camedar, Sultanın giysilerine bakar]
   provinces:
     kind: table
-    headers: [Unvan, Taşradaki yeri]
+    headers: [Ünvan, Taşradaki yeri]
     rows:
       - [Melik, Eyalet yöneten hanedan üyesi]
       - [Atabey, Şehzadeyi yetiştiren devlet adamı]
@@ -201,7 +201,7 @@ cards:
   - id: g16du8d6
     front: Hindistan’a 17 sefer düzenleyerek İslamiyet’in bölgede yayılmasını sağlayan hükümdar kimdir?
     back: Gazneli Mahmut
-    explanation: Sultan unvanını kullanan ilk Türk hükümdarı kabul edilir; unvan sikkelerde ise ilk kez Tuğrul Bey adına görülür.
+    explanation: Sultan ünvanını kullanan ilk Türk hükümdarı kabul edilir; ünvan sikkelerde ise ilk kez Tuğrul Bey adına görülür.
     trueStatement: Gazneli Mahmut Hindistan’a 17 sefer düzenledi.
     falseStatement: Tuğrul Bey Hindistan’a 17 sefer düzenledi.
     visual: { kind: steps, caption: Gazneli hükümdarları (seçme), steps: [Alp Tigin devleti kurar, Sebük Tigin hanedanı başlatır, Mahmut Hindistan’a seferler yapar, Mesut Selçuklulara yenilir], highlight: [Mahmut Hindistan’a seferler yapar] }
@@ -405,8 +405,8 @@ cards:
     front: Aristo’dan sonra “ikinci öğretmen” (Muallim-i Sani) kabul edilen filozof kimdir?
     back: Farabi
     explanation: El-Medinetü’l-Fazıla’da erdemli toplumu anlattı; Batı’da Alfarabius adıyla tanındı.
-    trueStatement: Farabi, Muallim-i Sani unvanıyla anılır.
-    falseStatement: Gazali, Muallim-i Sani unvanıyla anılır.
+    trueStatement: Farabi, Muallim-i Sani ünvanıyla anılır.
+    falseStatement: Gazali, Muallim-i Sani ünvanıyla anılır.
     visual: { shared: scholars, highlight: [Farabi] }
   - id: b7rtrd0l
     front: Avrupa’da yüzyıllarca ders kitabı olarak okutulan El-Kanun fi’t-Tıb’ın yazarı kimdir?
@@ -425,14 +425,14 @@ cards:
   - id: gnfwzu1q
     front: Bağdat Nizamiye Medresesi’nde müderrislik yapan, İhyau Ulumi’d-Din’in yazarı kimdir?
     back: Gazali
-    explanation: Batıni düşünceye karşı eserler yazdı; “Hüccetü’l-İslam” unvanıyla anıldı.
+    explanation: Batıni düşünceye karşı eserler yazdı; “Hüccetü’l-İslam” ünvanıyla anıldı.
     trueStatement: İhyau Ulumi’d-Din’i Gazali yazdı.
     falseStatement: İhyau Ulumi’d-Din’i Biruni yazdı.
     visual: { shared: scholars, highlight: [Gazali] }
   - id: afot7e58
     front: Ömer Hayyam’ın da bulunduğu kurulun Melikşah adına hazırladığı takvim hangisidir?
     back: Celali Takvimi
-    explanation: Güneş yılına dayanır ve yılbaşı nevruzdur; adını sultanın Celalüddevle unvanından alır.
+    explanation: Güneş yılına dayanır ve yılbaşı nevruzdur; adını sultanın Celalüddevle ünvanından alır.
     trueStatement: Melikşah adına hazırlanan Celali Takvimi Güneş yılına dayanır.
     falseStatement: Melikşah adına hazırlanan Celali Takvimi Ay yılına dayanır.
     visual: { kind: comparison, columns: [{ title: Celali Takvimi, items: [Güneş yılı, Yılbaşı nevruz] }, { title: Hicri Takvim, items: [Ay yılı, Yılbaşı 1 Muharrem] }], highlight: [Celali Takvimi] }
@@ -451,9 +451,9 @@ cards:
     falseStatement: Anadolu’ya ilk Selçuklu keşif akınını Melikşah yaptı.
     visual: { kind: steps, steps: [Çağrı Bey’in keşif akını, Pasinler ile Bizans direncinin sarsılması, Malazgirt ile yerleşmenin başlaması], highlight: [Çağrı Bey’in keşif akını] }
   - id: hmyxxez2
-    front: 1064’te Ani’yi fethettiği için halifeden “Ebu’l-Feth” unvanını alan sultan kimdir?
+    front: 1064’te Ani’yi fethettiği için halifeden “Ebu’l-Feth” ünvanını alan sultan kimdir?
     back: Alp Arslan
-    explanation: Unvan “fetihlerin babası” demektir; Ani, Bizans’ın doğudaki en güçlü kalelerindendi.
+    explanation: Ünvan “fetihlerin babası” demektir; Ani, Bizans’ın doğudaki en güçlü kalelerindendi.
     trueStatement: Ani’yi 1064’te Alp Arslan fethetti.
     falseStatement: Ani’yi 1064’te Sultan Sencer fethetti.
     visual: { kind: map, provinces: [Kars], markers: [{ label: Ani (1064), lat: 40.51, lon: 43.57 }] }
@@ -551,12 +551,12 @@ cards:
   - id: wlj631xe
     front: Selçuklu sarayında zehirlenmeye karşı sultanın yemeklerini tadan görevli kimdir?
     back: Çaşnigir
-    explanation: Unvan “tadına bakan” anlamındadır; bu göreve en güvenilir emirler getirilirdi.
+    explanation: Ünvan “tadına bakan” anlamındadır; bu göreve en güvenilir emirler getirilirdi.
     trueStatement: Selçuklu sultanının yemeklerini çaşnigir tadardı.
     falseStatement: Selçuklu sultanının yemeklerini alemdar tadardı.
     visual: { shared: palace, highlight: [Çaşnigir] }
   - id: a2dqicsl
-    front: Selçuklularda eyalet yönetimine gönderilen hanedan üyesi erkeklere hangi unvan verilirdi?
+    front: Selçuklularda eyalet yönetimine gönderilen hanedan üyesi erkeklere hangi ünvan verilirdi?
     back: Melik
     explanation: Kendi divanı ve ordusu bulunurdu; bu geniş yetkiler taht kavgalarını kolaylaştırdı.
     trueStatement: Selçuklularda eyalet yöneten hanedan üyesine melik denirdi.

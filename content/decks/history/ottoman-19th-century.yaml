@@ -9,7 +9,7 @@ sharedVisuals:
       - { date: 1808, label: Sened-i İttifak }
       - { date: 1839, label: Tanzimat Fermanı }
       - { date: 1856, label: Islahat Fermanı }
-      - { date: 1876, label: Kanun-i Esasi }
+      - { date: 1876, label: Kanun-ı Esasi }
   serbia:
     kind: timeline
     events:
@@ -143,18 +143,18 @@ cards:
     visual: { kind: comparison, columns: [{ title: Tanzimat (1839), items: [Bütün tebaaya yönelik, Temel güvenceler] }, { title: Islahat (1856), items: [Gayrimüslimlere yönelik, Memurluk ve okul hakkı] }], highlight: [Islahat (1856)] }
   - id: mvyugq7e
     front: 23 Aralık 1876’da ilan edilerek I. Meşrutiyet’i başlatan belge hangisidir?
-    back: Kanun-i Esasi
+    back: Kanun-ı Esasi
     explanation: İlk Osmanlı anayasasıdır; halk, temsilcileri aracılığıyla padişahın yanında yönetime katıldı.
-    trueStatement: I. Meşrutiyet Kanun-i Esasi’nin ilanıyla başladı.
+    trueStatement: I. Meşrutiyet Kanun-ı Esasi’nin ilanıyla başladı.
     falseStatement: I. Meşrutiyet Islahat Fermanı’nın ilanıyla başladı.
-    visual: { shared: documents, highlight: [Kanun-i Esasi] }
+    visual: { shared: documents, highlight: [Kanun-ı Esasi] }
   - id: uxg19pyf
     front: Tanzimat Fermanı’nı hazırlayıp Gülhane’de okuyan hariciye nazırı kimdir?
     back: Mustafa Reşit Paşa
     explanation: Paris ve Londra elçiliklerinde bulunmuştu; Mısır sorununda Avrupa’nın desteğini de amaçlıyordu.
     trueStatement: Tanzimat Fermanı’nı Mustafa Reşit Paşa okudu.
     falseStatement: Tanzimat Fermanı’nı Mithat Paşa okudu.
-    visual: { kind: table, headers: [Devlet adamı, Öncülük ettiği belge], rows: [[Alemdar Mustafa Paşa, Sened-i İttifak], [Mustafa Reşit Paşa, Tanzimat Fermanı], [Âli Paşa, Islahat Fermanı], [Mithat Paşa, Kanun-i Esasi]], highlight: [Mustafa Reşit Paşa] }
+    visual: { kind: table, headers: [Devlet adamı, Öncülük ettiği belge], rows: [[Alemdar Mustafa Paşa, Sened-i İttifak], [Mustafa Reşit Paşa, Tanzimat Fermanı], [Âli Paşa, Islahat Fermanı], [Mithat Paşa, Kanun-ı Esasi]], highlight: [Mustafa Reşit Paşa] }
   - id: uni5hyci
     front: Yeniçeri Ocağı’nın 1826’da kaldırılmasına ne ad verilir?
     back: Vaka-i Hayriye
@@ -313,8 +313,8 @@ cards:
     front: Balkan bunalımını görüşmek için Aralık 1876’da toplanan ve açıldığı gün anayasa ilan edilen konferans hangisidir?
     back: Tersane (İstanbul) Konferansı
     explanation: Osmanlı, anayasayla dış müdahaleyi önlemeyi umdu; kararları reddedince Rusya savaş açtı.
-    trueStatement: Kanun-i Esasi, Tersane Konferansı’nın açıldığı gün ilan edildi.
-    falseStatement: Kanun-i Esasi, Berlin Kongresi’nin açıldığı gün ilan edildi.
+    trueStatement: Kanun-ı Esasi, Tersane Konferansı’nın açıldığı gün ilan edildi.
+    falseStatement: Kanun-ı Esasi, Berlin Kongresi’nin açıldığı gün ilan edildi.
     visual: { shared: crisis, highlight: [Tersane Konferansı] }
   - id: yzx5a0v2
     front: II. Abdülhamit 1878’de Meclisi hangi savaşı gerekçe göstererek tatil etti?
@@ -603,13 +603,6 @@ cards:
     trueStatement: Ziraat Bankasının temeli Memleket Sandıklarıdır.
     falseStatement: Osmanlı Bankasının temeli Memleket Sandıklarıdır.
     visual: { kind: timeline, events: [{ date: 1863, label: Memleket Sandıkları }, { date: 1883, label: Menafi Sandıkları }, { date: 1888, label: Ziraat Bankası }], highlight: [Ziraat Bankası] }
-  - id: db2r0wh0
-    front: Osmanlı’da tütünün alım, işleme ve satış tekelini 1883’te üstlenen yabancı sermayeli şirket hangisidir?
-    back: Reji İdaresi
-    explanation: Üreticiye düşük fiyat vermesi kaçakçılığı artırdı; kolcularıyla köylüler arasında çatışmalar çıktı.
-    trueStatement: Reji İdaresi tütün tekelini işletti.
-    falseStatement: Reji İdaresi telgraf tekelini işletti.
-    visual: { shared: debt, highlight: [Tütün Rejisi kurulur] }
   - id: x2hupkk0
     front: Din ve ırk ayrımı gözetmeden bütün tebaayı eşit vatandaşlıkta birleştirmeyi amaçlayan fikir akımı hangisidir?
     back: Osmanlıcılık
@@ -659,19 +652,12 @@ cards:
     trueStatement: İttihat ve Terakki’nin çekirdeği Askerî Tıbbiyede kuruldu.
     falseStatement: İttihat ve Terakki’nin çekirdeği Enderun Mektebinde kuruldu.
     visual: { kind: timeline, events: [{ date: 1889, label: İttihad-ı Osmani kurulur }, { date: 1902, label: I. Jön Türk Kongresi }, { date: 1907, label: Paris ve Selanik grupları birleşir }], highlight: [İttihad-ı Osmani kurulur] }
-  - id: as8l1i5m
-    front: I. Meşrutiyet’te üyelerini padişahın ömür boyu görev için atadığı meclis hangisidir?
-    back: Âyan Meclisi
-    explanation: Parlamentonun öteki kanadı olan Mebusan Meclisinin üyeleri ise seçimle gelirdi.
-    trueStatement: Âyan Meclisi üyelerini padişah ömür boyu atardı.
-    falseStatement: Mebusan Meclisi üyelerini padişah ömür boyu atardı.
-    visual: { shared: parliament, highlight: [Heyet-i Âyan] }
   - id: ufbwsl7s
-    front: Tuna valiliğindeki reformlarıyla tanınan ve Kanun-i Esasi’nin hazırlanmasına öncülük eden sadrazam kimdir?
+    front: Tuna valiliğindeki reformlarıyla tanınan ve Kanun-ı Esasi’nin hazırlanmasına öncülük eden sadrazam kimdir?
     back: Mithat Paşa
     explanation: Anayasanın padişaha verdiği sürgün yetkisiyle 1877’de kendisi ülke dışına çıkarıldı.
-    trueStatement: Kanun-i Esasi’nin hazırlanmasına Mithat Paşa öncülük etti.
-    falseStatement: Kanun-i Esasi’nin hazırlanmasına Mustafa Reşit Paşa öncülük etti.
+    trueStatement: Kanun-ı Esasi’nin hazırlanmasına Mithat Paşa öncülük etti.
+    falseStatement: Kanun-ı Esasi’nin hazırlanmasına Mustafa Reşit Paşa öncülük etti.
     visual: { kind: timeline, caption: Mithat Paşa’nın görevleri, events: [{ date: 1864, label: Tuna valisi }, { date: 1868, label: Şûra-yı Devlet başkanı }, { date: 1876, label: Anayasayı ilan ettiren sadrazam }], highlight: [Anayasayı ilan ettiren sadrazam] }
   - id: rkv6tdvz
     front: 1867’de Avrupa’ya resmî gezi yapan ilk Osmanlı padişahı kimdir?

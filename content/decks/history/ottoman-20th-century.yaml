@@ -297,7 +297,7 @@ cards:
   - id: nz6huicz
     front: Balkan Savaşları’nda Hamidiye kruvazörüyle yaptığı akınlarla tanınan komutan kimdir?
     back: Rauf Bey (Orbay)
-    explanation: Ege ve Adriyatik’teki akınları ona “Hamidiye Kahramanı” unvanını kazandırdı.
+    explanation: Ege ve Adriyatik’teki akınları ona “Hamidiye Kahramanı” ünvanını kazandırdı.
     trueStatement: Rauf Bey, “Hamidiye Kahramanı” olarak tanınır.
     falseStatement: Refet Bey, “Hamidiye Kahramanı” olarak tanınır.
     visual: { kind: table, headers: [Komutan, Balkan Savaşı’nda], rows: [[Rauf Bey, Hamidiye akınları], [Şükrü Paşa, Edirne savunması], [Esat Paşa, Yanya savunması], [Hasan Rıza Paşa, İşkodra savunması]], highlight: [Rauf Bey] }
@@ -378,13 +378,6 @@ cards:
     trueStatement: 1914 öncesinde Fransa, Alsas-Loren’i Almanya’dan geri almak istiyordu.
     falseStatement: 1914 öncesinde Fransa, Galiçya’yı Almanya’dan geri almak istiyordu.
     visual: { shared: rivalries, highlight: [Almanya-Fransa] }
-  - id: yqwkmsx3
-    front: I. Dünya Savaşı öncesinde Rusya’yı Balkanlarda Avusturya-Macaristan’la karşı karşıya getiren politikası hangisidir?
-    back: Panslavizm
-    explanation: Slavları birleştirme hedefi, çok sayıda Slav uyruğu olan Avusturya-Macaristan’ı tehdit ediyordu.
-    trueStatement: Rusya, Balkanlarda Panslavizm politikası izliyordu.
-    falseStatement: Rusya, Balkanlarda Pangermenizm politikası izliyordu.
-    visual: { shared: rivalries, highlight: [Rusya-Avusturya] }
   - id: ckjt0l1u
     front: I. Dünya Savaşı öncesinde kurulan Üçlü İtilaf hangi devletlerden oluşuyordu?
     back: İngiltere, Fransa ve Rusya

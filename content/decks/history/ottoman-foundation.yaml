@@ -25,7 +25,7 @@ sharedVisuals:
       - { date: 1448, label: II. Kosova Savaşı }
   titles:
     kind: table
-    headers: [Hükümdar, Anıldığı unvan]
+    headers: [Hükümdar, Anıldığı ünvan]
     rows:
       - [Osman Bey, Gazi]
       - [I. Murat, Hüdavendigâr]
@@ -436,7 +436,7 @@ cards:
     explanation: Merkezden kopuk davranmaları ve halka ağır vergi yüklemeleri Osmanlı fetihlerini kolaylaştırdı.
     trueStatement: Bizans’ın yerel yöneticilerine tekfur denirdi.
     falseStatement: Bizans’ın yerel yöneticilerine voyvoda denirdi.
-    visual: { kind: table, headers: [Unvan, Kullanıldığı yer], rows: [[Tekfur, Bizans şehir ve kaleleri], [Voyvoda, Eflak ve Boğdan], [Doç, Venedik]], highlight: [Tekfur] }
+    visual: { kind: table, headers: [Ünvan, Kullanıldığı yer], rows: [[Tekfur, Bizans şehir ve kaleleri], [Voyvoda, Eflak ve Boğdan], [Doç, Venedik]], highlight: [Tekfur] }
   - id: ivi1vnr3
     front: Söğüt’ü yurt edinen ve Osman Bey’in babası olan uç beyi kimdir?
     back: Ertuğrul Gazi
@@ -459,18 +459,18 @@ cards:
     falseStatement: Balkanların tek bir krallıkta birleşmesi Osmanlı fetihlerini kolaylaştırdı.
     visual: { kind: hierarchy, root: XIV. yüzyılda Balkan güçleri, children: [{ label: Bizans }, { label: Sırplar }, { label: Bulgarlar }, { label: Bosna }, { label: Eflak }, { label: Arnavut beyleri }] }
   - id: xtlpzmqr
-    front: Adı “Hüdavendigâr” unvanıyla özdeşleşen Osmanlı padişahı kimdir?
+    front: Adı “Hüdavendigâr” ünvanıyla özdeşleşen Osmanlı padişahı kimdir?
     back: I. Murat
-    explanation: Farsça kökenli unvan “hükümdar, efendi” demektir; Bursa sancağı da bu adla anılmıştır.
-    trueStatement: Hüdavendigâr unvanıyla özdeşleşen padişah I. Murat’tır.
-    falseStatement: Hüdavendigâr unvanıyla özdeşleşen padişah I. Mehmet’tir.
+    explanation: Farsça kökenli ünvan “hükümdar, efendi” demektir; Bursa sancağı da bu adla anılmıştır.
+    trueStatement: Hüdavendigâr ünvanıyla özdeşleşen padişah I. Murat’tır.
+    falseStatement: Hüdavendigâr ünvanıyla özdeşleşen padişah I. Mehmet’tir.
     visual: { shared: titles, highlight: [I. Murat] }
   - id: d5a09fua
-    front: Mısır’daki Abbasi halifesinin Yıldırım Bayezid’e verdiği kabul edilen, “Anadolu ülkesinin sultanı” anlamındaki unvan nedir?
+    front: Mısır’daki Abbasi halifesinin Yıldırım Bayezid’e verdiği kabul edilen, “Anadolu ülkesinin sultanı” anlamındaki ünvan nedir?
     back: Sultan-ı İklim-i Rum
-    explanation: Haçlılara karşı kazandığı başarıyla anılan bu unvan, İslam dünyasındaki saygınlığını artırdı.
-    trueStatement: Yıldırım Bayezid Sultan-ı İklim-i Rum unvanıyla anıldı.
-    falseStatement: Yıldırım Bayezid Hadimü’l-Haremeyn unvanıyla anıldı.
+    explanation: Haçlılara karşı kazandığı başarıyla anılan bu ünvan, İslam dünyasındaki saygınlığını artırdı.
+    trueStatement: Yıldırım Bayezid Sultan-ı İklim-i Rum ünvanıyla anıldı.
+    falseStatement: Yıldırım Bayezid Hadimü’l-Haremeyn ünvanıyla anıldı.
     visual: { shared: titles, highlight: [I. Bayezid] }
   - id: xv7acxiz
     front: Yıldırım Bayezid döneminde büyük bir tersane kurularak Osmanlı donanmasının ana üssü yapılan yer neresidir?

@@ -158,7 +158,7 @@ cards:
     falseStatement: Devlet kararları için fetvayı beylerbeyi verirdi.
     visual: { shared: council, highlight: [Şeyhülislam] }
   - id: col1olu3
-    front: Osmanlı donanmasının başkomutanına hangi unvan verilirdi?
+    front: Osmanlı donanmasının başkomutanına hangi ünvan verilirdi?
     back: Kaptan-ı derya
     explanation: Vezir rütbesindeyse ve İstanbul’daysa Divan toplantılarına katılırdı.
     trueStatement: Osmanlı donanmasının başında kaptan-ı derya bulunurdu.
@@ -197,7 +197,7 @@ cards:
     back: Fatih Kanunnamesi (Kanunname-i Âl-i Osman)
     explanation: “Nizam-ı âlem” gerekçesiyle, taht kavgalarının ülkeyi bölmesi önlenmek istenmişti.
     trueStatement: Kardeş katli Fatih Kanunnamesi’yle yasal dayanak kazandı.
-    falseStatement: Kardeş katli Kanun-i Esasi’yle yasal dayanak kazandı.
+    falseStatement: Kardeş katli Kanun-ı Esasi’yle yasal dayanak kazandı.
     visual: { kind: steps, caption: Osmanlı verasetinin değişimi, steps: [I. Murat ile taht padişahın oğullarına kalır, Fatih ile kardeş katli yasalaşır, I. Ahmet’ten sonra en yaşlı üye tahta çıkar], highlight: [Fatih ile kardeş katli yasalaşır] }
   - id: yiy3xhau
     front: Şehzadelerin yönetim deneyimi kazanması için taşraya yönetici gönderilmesine ne denir?
@@ -319,9 +319,9 @@ cards:
     falseStatement: Padişahın tahta çıkmasına ulufe denirdi.
     visual: { kind: steps, steps: [Cülus ile tahta oturma, Devlet adamlarının biatı, Eyüp’te kılıç kuşanma], highlight: [Cülus ile tahta oturma] }
   - id: ybr16drc
-    front: Padişah sefere katılmadığında orduyu yöneten sadrazam hangi unvanı alırdı?
+    front: Padişah sefere katılmadığında orduyu yöneten sadrazam hangi ünvanı alırdı?
     back: Serdar-ı ekrem
-    explanation: Bu unvanla sefer boyunca atama ve ceza konularında padişah adına karar verebilirdi.
+    explanation: Bu ünvanla sefer boyunca atama ve ceza konularında padişah adına karar verebilirdi.
     trueStatement: Orduya başkomutanlık eden sadrazama serdar-ı ekrem denirdi.
     falseStatement: Orduya başkomutanlık eden sadrazama sadaret kaymakamı denirdi.
     visual: { kind: comparison, caption: Sadrazam sefere çıkınca, columns: [{ title: Serdar-ı ekrem, items: [Ordunun başındaki sadrazam] }, { title: Sadaret kaymakamı, items: [İstanbul’da bıraktığı vekil] }], highlight: [Serdar-ı ekrem] }
@@ -704,12 +704,12 @@ cards:
     falseStatement: Padişahın imzası yerine geçen işarete tuğ denirdi.
     visual: { kind: table, headers: [Egemenlik simgesi, Anlamı], rows: [[Tuğra, Padişahın imzası], [Tuğ, At kılından sancak alameti], [Sikke, Adına basılan para]], highlight: [Tuğra] }
   - id: eie4qfkr
-    front: Tahttaki Osmanlı padişahının annesine hangi unvan verilirdi?
+    front: Tahttaki Osmanlı padişahının annesine hangi ünvan verilirdi?
     back: Valide sultan
     explanation: Oğlunun yaşı küçükse devlet yönetiminde büyük nüfuz kazanabilirdi.
     trueStatement: Padişahın annesine valide sultan denirdi.
     falseStatement: Padişahın annesine haseki sultan denirdi.
-    visual: { kind: table, headers: [Unvan, Padişaha yakınlığı], rows: [[Valide sultan, Annesi], [Haseki, Gözde eşi], [Şehzade, Oğlu]], highlight: [Valide sultan] }
+    visual: { kind: table, headers: [Ünvan, Padişaha yakınlığı], rows: [[Valide sultan, Annesi], [Haseki, Gözde eşi], [Şehzade, Oğlu]], highlight: [Valide sultan] }
   - id: e0q4q5gh
     front: Hz. Muhammed’in soyundan gelenlerin kayıtlarını tutan ve haklarını gözeten Osmanlı görevlisi kimdir?
     back: Nakibüleşraf

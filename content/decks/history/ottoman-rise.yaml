@@ -238,12 +238,12 @@ cards:
     falseStatement: Mısır’ın fethiyle Kürk Yolu Osmanlı denetimine girdi.
     visual: { kind: steps, caption: Baharat Yolu, steps: [Hindistan, Kızıldeniz, Mısır limanları, Avrupa], highlight: [Mısır limanları] }
   - id: vjovrygz
-    front: Yavuz’un Hicaz’ın bağlanmasıyla aldığı, “Mekke ve Medine’nin hizmetkârı” anlamındaki unvan nedir?
+    front: Yavuz’un Hicaz’ın bağlanmasıyla aldığı, “Mekke ve Medine’nin hizmetkârı” anlamındaki ünvan nedir?
     back: Hadimü’l-Haremeyn
-    explanation: Bu unvanla padişah, kutsal şehirlerin ve hac yollarının güvenliğini üstlendi.
-    trueStatement: Yavuz, Hadimü’l-Haremeyn unvanını kullandı.
-    falseStatement: Fatih, Hadimü’l-Haremeyn unvanını kullandı.
-    visual: { kind: table, headers: [Padişah, Unvanı], rows: [[II. Mehmet, Kayser-i Rum], [I. Selim, Hadimü’l-Haremeyn], [I. Süleyman, Kanuni]], highlight: [I. Selim] }
+    explanation: Bu ünvanla padişah, kutsal şehirlerin ve hac yollarının güvenliğini üstlendi.
+    trueStatement: Yavuz, Hadimü’l-Haremeyn ünvanını kullandı.
+    falseStatement: Fatih, Hadimü’l-Haremeyn ünvanını kullandı.
+    visual: { kind: table, headers: [Padişah, Ünvanı], rows: [[II. Mehmet, Kayser-i Rum], [I. Selim, Hadimü’l-Haremeyn], [I. Süleyman, Kanuni]], highlight: [I. Selim] }
   - id: pjiuktqi
     front: Çaldıran’dan sonra Doğu ve Güneydoğu Anadolu’daki beylerin Osmanlı’ya bağlanmasını sağlayan bilgin kimdir?
     back: İdris-i Bitlisî
@@ -532,12 +532,12 @@ cards:
     falseStatement: İstanbul surları grejuva adlı büyük toplarla dövüldü.
     visual: { kind: comparison, caption: 1453’te kullanılan silahlar, columns: [{ title: Osmanlı, items: [Şahi topları, Yürüyen kuleler] }, { title: Bizans, items: [Grejuva (Rum ateşi), Haliç zinciri] }], highlight: [Osmanlı] }
   - id: iu0u3zo0
-    front: Fatih, Roma İmparatorluğu’nun vârisi sayıldığını gösteren hangi unvanla anılır?
+    front: Fatih, Roma İmparatorluğu’nun vârisi sayıldığını gösteren hangi ünvanla anılır?
     back: Kayser-i Rum
-    explanation: Han, sultan ve kayser unvanlarıyla Türk, İslam ve Roma egemenlik geleneklerini birleştirdi.
-    trueStatement: Kayser-i Rum unvanı Roma mirasına sahip çıkmayı ifade eder.
-    falseStatement: Hüdavendigâr unvanı Roma mirasına sahip çıkmayı ifade eder.
-    visual: { kind: table, headers: [Unvan, Dayandığı gelenek], rows: [[Han, Türk], [Sultan, İslam], [Kayser, Roma]], highlight: [Kayser] }
+    explanation: Han, sultan ve kayser ünvanlarıyla Türk, İslam ve Roma egemenlik geleneklerini birleştirdi.
+    trueStatement: Kayser-i Rum ünvanı Roma mirasına sahip çıkmayı ifade eder.
+    falseStatement: Hüdavendigâr ünvanı Roma mirasına sahip çıkmayı ifade eder.
+    visual: { kind: table, headers: [Ünvan, Dayandığı gelenek], rows: [[Han, Türk], [Sultan, İslam], [Kayser, Roma]], highlight: [Kayser] }
   - id: zfqxzyfj
     front: Ordunun başında hiç sefere çıkmayan ilk Osmanlı padişahı kimdir?
     back: II. Selim

@@ -258,21 +258,21 @@ cards:
     falseStatement: Eski Türklerde boylar birliğine urug denirdi.
     visual: { shared: society, highlight: [Budun] }
   - id: dlke537c
-    front: Eski Türklerde kağanın, kurultaya katılan ve elçi kabul edebilen eşine hangi unvan verilirdi?
+    front: Eski Türklerde kağanın, kurultaya katılan ve elçi kabul edebilen eşine hangi ünvan verilirdi?
     back: Hatun (katun)
     explanation: Bu yetkiler, kadının devlet yönetiminde söz sahibi olduğunu gösterir.
     trueStatement: Kağanın kurultaya katılan eşine hatun denirdi.
     falseStatement: Kağanın kurultaya katılan eşine tudun denirdi.
     visual: { shared: government, highlight: [Hatun] }
   - id: czcs6vhf
-    front: Eski Türklerde kağanın erkek çocuklarına verilen genel unvan nedir?
+    front: Eski Türklerde kağanın erkek çocuklarına verilen genel ünvan nedir?
     back: Tigin
     explanation: Selçuklulardaki melik ile Osmanlı’daki şehzadenin karşılığıdır.
     trueStatement: Eski Türklerde kağanın oğullarına tigin denirdi.
     falseStatement: Eski Türklerde kağanın oğullarına kam denirdi.
     visual: { shared: government, highlight: [Tigin] }
   - id: nis4xhoj
-    front: Göktürklerde ülkenin batı kanadını yöneten hanedan üyesi hangi unvanı taşırdı?
+    front: Göktürklerde ülkenin batı kanadını yöneten hanedan üyesi hangi ünvanı taşırdı?
     back: Yabgu
     explanation: İç işlerinde serbestti; ancak doğudaki kağanın üstünlüğünü tanırdı.
     trueStatement: Göktürklerde batı kanadının yöneticisine yabgu denirdi.
@@ -288,7 +288,7 @@ cards:
   - id: hb7s625d
     front: Eski Türk devletlerinde yazışmaları yürüten kâtibe ne denirdi?
     back: Bitikçi
-    explanation: Eski Türkçede “bitig” yazı ve belge demektir; unvan buradan gelir.
+    explanation: Eski Türkçede “bitig” yazı ve belge demektir; ünvan buradan gelir.
     trueStatement: Eski Türklerde kâtiplere bitikçi denirdi.
     falseStatement: Eski Türklerde kâtiplere yargan denirdi.
     visual: { shared: officials, highlight: [Bitikçi] }
@@ -414,7 +414,7 @@ cards:
   - id: p0lzctia
     front: 552’de Avar (Juan-juan) egemenliğine son vererek Ötüken’de yeni bir devlet kuran hükümdar kimdir?
     back: Bumin Kağan
-    explanation: İl Kağan unvanını aldı; ülkenin batısını kardeşinin yönetimine bıraktı.
+    explanation: İl Kağan ünvanını aldı; ülkenin batısını kardeşinin yönetimine bıraktı.
     trueStatement: I. Göktürk Devleti’ni Bumin Kağan kurdu.
     falseStatement: I. Göktürk Devleti’ni Bilge Kağan kurdu.
     visual: { shared: khaganates, highlight: [Bumin Kağan Göktürk Devleti’ni kurar] }
@@ -447,11 +447,11 @@ cards:
     falseStatement: Kürşad Ayaklanması Avar egemenliğine karşı yapıldı.
     visual: { shared: khaganates, highlight: [Kürşad Ayaklanması] }
   - id: vhwl0q0g
-    front: 682’de Çin egemenliğine son verip “İlteriş” unvanını alan hükümdar kimdir?
+    front: 682’de Çin egemenliğine son verip “İlteriş” ünvanını alan hükümdar kimdir?
     back: Kutluk Kağan
-    explanation: Unvanı “devleti derleyip toplayan” demektir; kurduğu devlet kendi adıyla da anılır.
-    trueStatement: İlteriş unvanını II. Göktürk Devleti’ni kuran Kutluk aldı.
-    falseStatement: İlteriş unvanını II. Göktürk Devleti’ni kuran İstemi aldı.
+    explanation: Ünvanı “devleti derleyip toplayan” demektir; kurduğu devlet kendi adıyla da anılır.
+    trueStatement: İlteriş ünvanını II. Göktürk Devleti’ni kuran Kutluk aldı.
+    falseStatement: İlteriş ünvanını II. Göktürk Devleti’ni kuran İstemi aldı.
     visual: { shared: khaganates, highlight: [II. Göktürk Devleti kurulur] }
   - id: mx0e7mb6
     front: Bilge Kağan’ın surlu şehir kurma ve Budist tapınağı yaptırma isteğine karşı çıkan vezir kimdir?

@@ -115,7 +115,7 @@ cards:
     explanation: Adana Görüşmesi, bugün Mersin’e bağlı Yenice’de bir vagonda yapıldı; Türkiye ordusunun donanım eksiğini öne sürdü.
     trueStatement: İnönü ile Churchill Ocak 1943’te Adana yakınında görüştü.
     falseStatement: İnönü ile Churchill Ocak 1943’te Yalta yakınında görüştü.
-    visual: { kind: map, provinces: [Adana], markers: [{ label: Yenice, lat: 36.97, lon: 35.06 }] }
+    visual: { kind: map, provinces: [Adana, Mersin], markers: [{ label: Yenice, lat: 36.97, lon: 35.06 }] }
   - id: sdilfpkc
     front: İnönü, Aralık 1943’te Roosevelt ve Churchill ile hangi konferansta bir araya geldi?
     back: İkinci Kahire Konferansı

@@ -38,7 +38,7 @@ sharedVisuals:
       - [Batı, Yunanistan, Milisler ve düzenli ordu]
   honours:
     kind: table
-    headers: [Şehir, Unvanı, Yılı]
+    headers: [Şehir, Ünvanı, Yılı]
     rows:
       - [Antep, Gazi, 1921]
       - [Maraş, Kahraman, 1973]
@@ -172,11 +172,11 @@ cards:
     falseStatement: Ali Saip Bey, Ayvalık direnişini örgütledi.
     visual: { kind: map, provinces: [Şanlıurfa] }
   - id: ojx74kb7
-    front: TBMM’nin, savunması nedeniyle daha savaş sürerken 1921’de unvan verdiği şehir hangisidir?
+    front: TBMM’nin, savunması nedeniyle daha savaş sürerken 1921’de ünvan verdiği şehir hangisidir?
     back: Antep
-    explanation: Yaklaşık on ay direnen şehir “Gazi” oldu; Maraş ve Urfa unvanlarını çok sonra aldı.
-    trueStatement: TBMM 1921’de Antep’e “Gazi” unvanını verdi.
-    falseStatement: TBMM 1921’de Urfa’ya “Şanlı” unvanını verdi.
+    explanation: Yaklaşık on ay direnen şehir “Gazi” oldu; Maraş ve Urfa ünvanlarını çok sonra aldı.
+    trueStatement: TBMM 1921’de Antep’e “Gazi” ünvanını verdi.
+    falseStatement: TBMM 1921’de Urfa’ya “Şanlı” ünvanını verdi.
     visual: { shared: honours, highlight: [Antep] }
   - id: zskie08e
     front: Halkının topluca direnmesi nedeniyle 1925’te İstiklal Madalyası verilen güney şehri hangisidir?
@@ -184,7 +184,7 @@ cards:
     explanation: Mücadeleye katılanların listesi istenince bütün şehrin katıldığı yanıtı verilmişti.
     trueStatement: Maraş’a 1925’te İstiklal Madalyası verildi.
     falseStatement: Antalya’ya 1925’te İstiklal Madalyası verildi.
-    visual: { kind: timeline, events: [{ date: Şubat 1920, label: Maraş kurtuldu }, { date: 1925, label: İstiklal Madalyası }, { date: 1973, label: Kahraman unvanı }], highlight: [İstiklal Madalyası] }
+    visual: { kind: timeline, events: [{ date: Şubat 1920, label: Maraş kurtuldu }, { date: 1925, label: İstiklal Madalyası }, { date: 1973, label: Kahraman ünvanı }], highlight: [İstiklal Madalyası] }
   - id: slnpzpni
     front: Ekim 1920’de başarısız olarak düzenli orduya geçişi hızlandıran harekât hangisidir?
     back: Gediz Taarruzu
@@ -396,8 +396,8 @@ cards:
     falseStatement: Yunan ordusu II. İnönü’den sonra bir daha taarruz edemedi.
     visual: { kind: map, provinces: [Ankara], markers: [{ label: Polatlı, lat: 39.58, lon: 32.15 }], caption: 23 Ağustos-13 Eylül 1921 }
   - id: emqq189g
-    front: TBMM, Sakarya Zaferi’nden sonra Mustafa Kemal’e hangi rütbe ve unvanı verdi?
-    back: Mareşal rütbesi ve Gazi unvanı
+    front: TBMM, Sakarya Zaferi’nden sonra Mustafa Kemal’e hangi rütbe ve ünvanı verdi?
+    back: Mareşal rütbesi ve Gazi ünvanı
     explanation: 19 Eylül 1921’de verildi; Mustafa Kemal 1919’daki istifasından beri rütbesizdi.
     trueStatement: Mustafa Kemal, Sakarya Zaferi’nden sonra mareşal oldu.
     falseStatement: Mustafa Kemal, Büyük Taarruz’dan sonra mareşal oldu.
@@ -661,13 +661,6 @@ cards:
     trueStatement: Lozan’da Suriye sınırı için Ankara Antlaşması esas alındı.
     falseStatement: Lozan’da Suriye sınırı için Sevr Antlaşması esas alındı.
     visual: { shared: lausanne, highlight: [Suriye sınırı] }
-  - id: f3xwuawx
-    front: Lozan’da Türkiye ile Yunanistan arasındaki kara sınırı esas olarak hangi nehre dayandırıldı?
-    back: Meriç
-    explanation: Doğu Trakya Türkiye’de, Batı Trakya Yunanistan’da kaldı.
-    trueStatement: Lozan’da Türk-Yunan kara sınırı Meriç Nehri oldu.
-    falseStatement: Lozan’da Türk-Yunan kara sınırı Ergene Nehri oldu.
-    visual: { kind: map, provinces: [Edirne], paths: [{ label: Meriç, style: river, points: [[41.72, 26.35], [41.6, 26.6], [41.33, 26.62], [41.23, 26.33], [40.95, 26.35], [40.73, 26.04]] }] }
   - id: qsolupj7
     front: Yunanistan, Lozan’da savaş tazminatı karşılığı olarak Türkiye’ye nereyi bıraktı?
     back: Karaağaç
