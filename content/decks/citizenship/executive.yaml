@@ -483,7 +483,7 @@ cards:
     trueStatement: Cumhurbaşkanı anayasa değişikliği kanunlarını halkoyuna sunabilir.
     falseStatement: Cumhurbaşkanı vergi kanunlarını halkoyuna sunabilir.
     source: Anayasa m. 104, 175
-    visual: { kind: table, headers: [Kanun, Geri gönderme, Halkoyuna sunma], rows: [[Olağan kanun, Var, Yok], [Anayasa değişikliği, Var, Var]], highlight: [Anayasa değişikliği] }
+    visual: { kind: table, headers: [Kanun, Geri gönderme, Halkoyuna sunma], rows: [[Olağan kanun, Var (bütçe hariç), Yok], [Anayasa değişikliği, Var, Var]], highlight: [Anayasa değişikliği] }
   - id: csyrspit
     front: Vali ve büyükelçi gibi üst kademe kamu yöneticilerini kim atar?
     back: Cumhurbaşkanı

@@ -21,7 +21,7 @@ sharedVisuals:
       - [Alaca karanlık, Uzar]
       - [Yer çekimi, Artar]
       - [Meridyen aralığı, Daralır]
-      - [Gece–gündüz farkı, Artar]
+      - [Gece–gündüz süre farkı, Artar]
       - [Kalıcı kar sınırı, Alçalır]
   seasons:
     kind: timeline
@@ -226,7 +226,7 @@ cards:
     explanation: Ekvator’da gece ve gündüz hep eşittir; ondan uzaklaştıkça yaz gündüzleri ve kış geceleri uzar.
     trueStatement: Gece–gündüz süre farkı Sinop’ta Hatay’dakinden fazladır.
     falseStatement: Gece–gündüz süre farkı Hatay’da Sinop’takinden fazladır.
-    visual: { shared: northward, highlight: [Gece–gündüz farkı] }
+    visual: { shared: northward, highlight: [Gece–gündüz süre farkı] }
   - id: hehhz99v
     front: Dünya’nın dönüşünden doğan çizgisel hız Türkiye’de hangi yöne gidildikçe artar?
     back: Güneye

@@ -18,7 +18,7 @@ sharedVisuals:
     kind: table
     headers: [Görevli, Görevi]
     rows:
-      - [Ayguci, Hükûmet başkanı]
+      - [Aygucı, Hükûmet başkanı]
       - [Bitikçi, Yazışmaları yürütür]
       - [Tamgacı, Mührü taşır]
       - [Tudun, Vergi ve denetim işlerine bakar]
@@ -280,11 +280,11 @@ cards:
     visual: { shared: government, highlight: [Yabgu] }
   - id: i9hro9sk
     front: Eski Türklerde hükûmetin başında bulunan, vezir konumundaki görevli kimdir?
-    back: Ayguci
+    back: Aygucı
     explanation: Hükûmete ayukı, bakanlara buyruk denirdi; Tonyukuk bu görevin en ünlü temsilcisidir.
-    trueStatement: Eski Türklerde hükûmet başkanına ayguci denirdi.
+    trueStatement: Eski Türklerde hükûmet başkanına aygucı denirdi.
     falseStatement: Eski Türklerde hükûmet başkanına otacı denirdi.
-    visual: { shared: officials, highlight: [Ayguci] }
+    visual: { shared: officials, highlight: [Aygucı] }
   - id: hb7s625d
     front: Eski Türk devletlerinde yazışmaları yürüten kâtibe ne denirdi?
     back: Bitikçi
