@@ -1,12 +1,13 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '@/components/ActionRow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
 import type { Rating } from '@/database/schema/progress';
 import { Flashcard } from '@/features/content/Flashcard';
 import { LEARNING_STEP_MS } from '@/features/scheduling/scheduler';
@@ -17,26 +18,10 @@ import { spacing } from '@/theme/tokens';
 import { getEasyIntervalDays } from './easyInterval';
 import type { ReviewStep } from './reviewStore';
 
-/** The second tap of a double tap must not reach the button that replaces the first one. */
-const TAP_GUARD_MS = 250;
-
 interface CardStepProps {
   step: Extract<ReviewStep, { kind: 'card' }>;
   onReveal: () => void;
   onRate: (rating: Rating) => void;
-}
-
-function ActionRow({ children }: { children: ReactElement | ReactElement[] }): ReactElement {
-  const [isGuarded, setIsGuarded] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <Row gap="md" align="stretch" style={{ pointerEvents: isGuarded ? 'none' : 'auto' }}>
-      {children}
-    </Row>
-  );
 }
 
 export function CardStep({ step, onReveal, onRate }: CardStepProps): ReactElement {
