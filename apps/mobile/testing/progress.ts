@@ -1,6 +1,8 @@
-import type { Rating } from '@/database/schema/progress';
+import type { Rating, StudySession } from '@/database/schema/progress';
 import { saveRating } from '@/features/review/mutations';
+import { StudyRecorder } from '@/features/study-time/studyRecorder';
 import type { Runtime } from '@/runtime/createRuntime';
+import { MINUTE_MS } from '@/utils/time';
 
 /** Parses a local time such as "2027-01-11 20:00". */
 export function parseTime(localTime: string): number {
@@ -21,4 +23,16 @@ export async function rateCardAt(
     deviceId: runtime.deviceId,
   };
   await runtime.database.write((tx) => saveRating(tx, log, parseTime(localTime)));
+}
+
+export async function recordStudyAt(
+  runtime: Runtime,
+  localTime: string,
+  minutes: number,
+  kind: StudySession['kind'] = 'review',
+): Promise<void> {
+  const recorder = new StudyRecorder(kind, runtime.services.generateId);
+  recorder.resume(parseTime(localTime));
+  recorder.pause(parseTime(localTime) + minutes * MINUTE_MS);
+  await runtime.database.write((tx) => recorder.saveSessions(tx));
 }

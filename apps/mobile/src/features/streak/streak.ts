@@ -1,4 +1,4 @@
-import { getDayStart, toLocalDate } from '@/utils/time';
+import { getDayStart, parseLocalDate, toLocalDate } from '@/utils/time';
 
 export const DAILY_GOAL_SEC = 5 * 60;
 
@@ -13,4 +13,16 @@ export function calculateStreak(dailyStudySeconds: Map<string, number>, now: num
   let earlierDayCount = 0;
   while (isStudied(earlierDayCount + 1)) earlierDayCount += 1;
   return earlierDayCount + (isStudied(0) ? 1 : 0);
+}
+
+export function calculateLongestStreak(dailyStudySeconds: Map<string, number>): number {
+  const streakDates = [...dailyStudySeconds.keys()]
+    .filter((localDate) => isStreakDay(dailyStudySeconds, localDate))
+    .sort();
+  const streaksByEndDate = new Map<string, number>();
+  for (const localDate of streakDates) {
+    const previousDate = toLocalDate(getDayStart(parseLocalDate(localDate), -1));
+    streaksByEndDate.set(localDate, (streaksByEndDate.get(previousDate) ?? 0) + 1);
+  }
+  return Math.max(0, ...streaksByEndDate.values());
 }
