@@ -1,0 +1,13 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+
+import { useProfile } from '@/features/settings/useSettings';
+import { useLocalQuery } from '@/runtime/useLocalQuery';
+
+import { loadStatistics, type Statistics } from './statistics';
+
+export function useStatistics(): UseQueryResult<Statistics> {
+  const profile = useProfile();
+  return useLocalQuery(['statistics', profile], (db) => loadStatistics(db, profile, Date.now()), {
+    placeholderData: keepPreviousData,
+  });
+}
