@@ -7,7 +7,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BadgesScreen } from '@/features/badges/BadgesScreen';
 import { DeckScreen } from '@/features/decks/DeckScreen';
+import { GameScreen } from '@/features/games/GameScreen';
+import { GamesScreen } from '@/features/games/GamesScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
@@ -39,10 +42,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Deck" component={DeckScreen} />
             <Stack.Screen name="MockExams" component={MockExamsScreen} />
+            <Stack.Screen name="Games" component={GamesScreen} />
+            <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             {/* A swipe on a study screen answers a card, so it must not go back. */}
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'slide_from_bottom' }}>
               <Stack.Screen name="Review" component={ReviewScreen} />
+              <Stack.Screen name="Game" component={GameScreen} />
             </Stack.Group>
           </>
         ) : (

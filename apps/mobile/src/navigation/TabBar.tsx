@@ -15,6 +15,7 @@ const TAB_EMOJIS: Record<keyof TabParamList, EmojiName> = {
   Home: 'house',
   Decks: 'books',
   Score: 'bullseye',
+  Statistics: 'bar-chart',
   Settings: 'gear',
 };
 

@@ -5,6 +5,7 @@ import { DeckListScreen } from '@/features/decks/DeckListScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { ScoreScreen } from '@/features/score/ScoreScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { StatisticsScreen } from '@/features/statistics/StatisticsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -17,6 +18,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Decks" component={DeckListScreen} />
       <Tab.Screen name="Score" component={ScoreScreen} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

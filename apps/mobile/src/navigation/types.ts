@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { GameOptions } from '@/features/games/gameModes';
 import type { ReviewOptions } from '@/features/review/reviewQueue';
 
 export type TabParamList = {
   Home: undefined;
   Decks: undefined;
   Score: undefined;
+  Statistics: undefined;
   Settings: undefined;
 };
 
@@ -16,6 +18,9 @@ export type RootStackParamList = {
   Deck: { deckId: string };
   MockExams: undefined;
   Review: ReviewOptions;
+  Games: undefined;
+  Game: GameOptions;
+  Badges: undefined;
   Sources: undefined;
 };
 

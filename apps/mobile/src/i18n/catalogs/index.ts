@@ -1,7 +1,9 @@
+export { badges } from './badges';
 export { common } from './common';
 export { content } from './content';
 export { decks } from './decks';
 export { examPlan } from './examPlan';
+export { games } from './games';
 export { home } from './home';
 export { levels } from './levels';
 export { mockExams } from './mockExams';
@@ -11,6 +13,7 @@ export { review } from './review';
 export { score } from './score';
 export { settings } from './settings';
 export { sources } from './sources';
+export { statistics } from './statistics';
 export { streak } from './streak';
 export { tabs } from './tabs';
 export { visuals } from './visuals';

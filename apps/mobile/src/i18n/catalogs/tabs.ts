@@ -5,12 +5,14 @@ export const tabs = defineCatalog({
     Home: 'Bugün',
     Decks: 'Desteler',
     Score: 'Puan',
+    Statistics: 'Gelişim',
     Settings: 'Ayarlar',
   },
   en: {
     Home: 'Today',
     Decks: 'Decks',
     Score: 'Score',
+    Statistics: 'Progress',
     Settings: 'Settings',
   },
 });
