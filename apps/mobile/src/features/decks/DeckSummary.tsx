@@ -9,6 +9,7 @@ import { ListGroup, SwitchRow } from '@/components/ListGroup';
 import { Panel } from '@/components/Panel';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
+import { GameModeList } from '@/features/games/GameModeList';
 import { countAvailableNewCards, countExtraNewCards } from '@/features/scheduling/studyOverview';
 import type { DeckProgress, StudyOverview } from '@/features/scheduling/studyOverview';
 import { useProfile, useUpdateProfile } from '@/features/settings/useSettings';
@@ -83,6 +84,7 @@ export function DeckSummary({ deck, overview }: DeckSummaryProps): ReactElement 
         />
         <ReviewAction deck={deck} overview={overview} />
       </Panel>
+      <GameModeList source={{ deckId: deck.id }} />
       <ListGroup>
         <SwitchRow
           label={t('decks.pause')}

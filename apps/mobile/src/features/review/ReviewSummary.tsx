@@ -9,6 +9,7 @@ import { MessageView } from '@/components/MessageView';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { type Stat, StatTiles } from '@/components/StatTiles';
+import { EarnedBadges } from '@/features/badges/EarnedBadges';
 import { useStudyOverview } from '@/features/scheduling/queries';
 import { countAvailableNewCards } from '@/features/scheduling/studyOverview';
 import type { StudyRecorder } from '@/features/study-time/studyRecorder';
@@ -97,6 +98,7 @@ export function ReviewSummary({ answers, recorder, undoButton }: ReviewSummaryPr
       <FadeIn index={1}>
         <StatTiles stats={stats} />
       </FadeIn>
+      <EarnedBadges saveSession={(tx) => recorder.saveSessions(tx)} />
     </Screen>
   );
 }
