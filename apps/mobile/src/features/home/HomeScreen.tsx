@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FadeIn } from '@/components/FadeIn';
+import { ListGroup, ListRow } from '@/components/ListGroup';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
@@ -16,6 +18,8 @@ import { CountdownBanner } from './CountdownBanner';
 import { TodayPanel } from './TodayPanel';
 
 function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const pace = usePace(overview);
   return (
     <>
@@ -30,6 +34,13 @@ function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
           <PaceNotice pace={pace} />
         </FadeIn>
       )}
+      <ListGroup>
+        <ListRow
+          emoji="puzzle-piece"
+          label={t('games.title')}
+          onPress={() => navigation.navigate('Games')}
+        />
+      </ListGroup>
     </>
   );
 }
