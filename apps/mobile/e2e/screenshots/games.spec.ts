@@ -38,12 +38,14 @@ test('matching', async ({ app, page }) => {
 
 test('true/false and flashcard games', async ({ app, page }) => {
   await app.tap('games.trueFalse');
+  await expect(app.getText('games.trueFalseInstruction')).toBeVisible();
   await captureScreen(app, 'games-true-false');
   await judgeStatement(app, false);
   await captureScreen(app, 'games-true-false-mistake');
   await app.tap('common.close');
   await app.tap('review.finish');
   await app.tap('games.quickReview');
+  await expect(app.getText('games.ready')).toBeVisible();
   await captureScreen(app, 'games-quick-review-rules');
   await page.clock.setFixedTime(Date.now());
   await app.tap('games.start');

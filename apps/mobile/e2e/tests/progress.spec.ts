@@ -24,7 +24,7 @@ test('six minutes of review start a streak and earn the first streak badge', asy
   await app.tap('streak.label', { count: 1 });
   await expect(app.getText('streak.goalReached')).toBeVisible();
   await app.tap('badges.title');
-  await expect(page.getByRole('button', { name: 'İlk Adım, earned' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'İlk Adım, 1 day, earned' })).toBeVisible();
 });
 
 test('a game result celebrates a badge', async ({ app, page }) => {

@@ -1,7 +1,11 @@
 import { clamp } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+  type WithTimingConfig,
+} from 'react-native-reanimated';
 
 import type { AccentName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -13,6 +17,8 @@ interface ProgressBarProps {
   progress: number;
   accent?: AccentName;
   height?: number;
+  /** How the bar moves to a new `progress`. */
+  timing?: WithTimingConfig;
 }
 
 export function ProgressBar({
@@ -20,10 +26,13 @@ export function ProgressBar({
   progress,
   accent,
   height = 8,
+  timing,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = clamp(progress, 0, 1) * 100;
-  const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, timing),
+  }));
   const shape = { height, borderRadius: radius.pill };
   const fillColor = accent ? colors[accent].text : colors.primary;
   return (

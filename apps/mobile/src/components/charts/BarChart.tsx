@@ -10,7 +10,9 @@ import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
 import { ChartLabel, isLabelVisible } from './ChartLabel';
 import { buildValueAxis } from './valueAxis';
 
-const MAX_BAR_WIDTH = 36;
+/** Leaves room for a label that is wider than the first or the last bar. */
+const EDGE_PADDING = 8;
+const MAX_SLOT_WIDTH = 64;
 const BAR_WIDTH_SHARE = 0.64;
 const BAR_RADIUS = 6;
 
@@ -34,8 +36,11 @@ export function BarChart({ maxValue, ...chartProps }: BarChartProps): ReactEleme
   return (
     <ChartFrame {...chartProps} axis={axis}>
       {(axisProps) => {
-        const slotWidth = axisProps.width / points.length;
-        const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_SHARE);
+        const slotWidth = Math.min(
+          MAX_SLOT_WIDTH,
+          (axisProps.width - 2 * EDGE_PADDING) / points.length,
+        );
+        const barWidth = slotWidth * BAR_WIDTH_SHARE;
         const data = points.map(({ label, value, accent, emoji }, index) => ({
           value,
           frontColor: colors[accent].text,
@@ -61,7 +66,7 @@ export function BarChart({ maxValue, ...chartProps }: BarChartProps): ReactEleme
             data={data}
             barWidth={barWidth}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            initialSpacing={EDGE_PADDING}
             barBorderTopLeftRadius={BAR_RADIUS}
             barBorderTopRightRadius={BAR_RADIUS}
             disablePress

@@ -8,7 +8,7 @@ import { fontFamily, fontSize } from '@/theme/tokens';
 import type { ValueAxis } from './valueAxis';
 
 const PLOT_HEIGHT = 130;
-const FRAME_HEIGHT = 180;
+const FRAME_HEIGHT = 176;
 const Y_AXIS_WIDTH = 38;
 
 export interface ChartPoint {

@@ -9,7 +9,7 @@ import { ChartLabel, isLabelVisible } from './ChartLabel';
 import { buildValueAxis } from './valueAxis';
 
 /** Leaves room for half of the first and the last label. */
-const EDGE_PADDING = 20;
+const EDGE_PADDING = 22;
 const MAX_MARKED_POINT_COUNT = 15;
 
 interface LineChartProps extends ChartProps<ChartPoint> {

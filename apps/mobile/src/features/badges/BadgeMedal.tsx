@@ -18,9 +18,9 @@ export const BADGE_ACCENTS: Record<Badge['kind'], AccentName> = {
 };
 
 const MEDAL_PALETTES = {
-  streak: { gradient: ['#FFF3C4', '#FFC94D'], rim: '#F08C00' },
-  cards: { gradient: ['#E3F7FF', '#7CD0FA'], rim: '#1C9AD6' },
-  duration: { gradient: ['#F4ECFF', '#BFA2FF'], rim: '#8660E0' },
+  streak: { gradient: ['#9C2F12', '#571606'], rim: '#FFB020' },
+  cards: { gradient: ['#1784C7', '#0B4573'], rim: '#7CD0FA' },
+  duration: { gradient: ['#7A4FD6', '#3F2487'], rim: '#C9B2FF' },
 } as const;
 
 interface BadgeMedalProps {

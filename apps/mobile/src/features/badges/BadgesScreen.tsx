@@ -43,7 +43,7 @@ function BadgeTile({
   const caption = isLocked ? `${formatNumber(value)}/${amount}` : amount;
   return (
     <Touchable
-      aria-label={`${title}, ${t(isLocked ? 'badges.locked' : 'badges.earned')}, ${caption}`}
+      aria-label={`${title}, ${caption}, ${t(isLocked ? 'badges.locked' : 'badges.earned')}`}
       onPress={onPress}
       style={styles.tile}
     >

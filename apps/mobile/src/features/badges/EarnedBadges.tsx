@@ -1,17 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FadeIn } from '@/components/FadeIn';
 import { Panel } from '@/components/Panel';
 import { PopIn } from '@/components/PopIn';
-import { Column, Row } from '@/components/Stack';
+import { Column } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/i18n/formatters';
 import { spacing } from '@/theme/tokens';
 import { playResultHaptic } from '@/utils/haptics';
 
 import { BadgeMedal } from './BadgeMedal';
+import type { BadgeProgress } from './badgeProgress';
+import { BadgeSheet } from './BadgeSheet';
 import { type SaveSession, useGrantedBadges } from './mutations';
 
 interface EarnedBadgesProps {
@@ -24,6 +27,7 @@ export function EarnedBadges({ saveSession }: EarnedBadgesProps): ReactElement |
   const { t } = useTranslation();
   const { toUpperCase, formatNumber } = useFormatters();
   const badges = useGrantedBadges(saveSession);
+  const [openBadge, setOpenBadge] = useState<BadgeProgress | null>(null);
   const titles = badges.map((badge) => badge.title).join(', ');
   const announcement = titles && `${t('badges.new')}: ${titles}`;
   useEffect(() => {
@@ -34,9 +38,9 @@ export function EarnedBadges({ saveSession }: EarnedBadgesProps): ReactElement |
   if (badges.length === 0) return null;
   return (
     <FadeIn>
-      <Panel accent="orange" style={{ paddingVertical: spacing.md }}>
+      <Panel accent="orange" style={styles.panel}>
         {badges.map((badge, index) => (
-          <Row key={badge.id} gap="md">
+          <Touchable key={badge.id} onPress={() => setOpenBadge(badge)} style={styles.row}>
             <PopIn index={index + 1}>
               <BadgeMedal badge={badge} size={56} />
             </PopIn>
@@ -52,9 +56,15 @@ export function EarnedBadges({ saveSession }: EarnedBadgesProps): ReactElement |
                 })}
               </AppText>
             </Column>
-          </Row>
+          </Touchable>
         ))}
       </Panel>
+      {openBadge && <BadgeSheet badge={openBadge} onClose={() => setOpenBadge(null)} />}
     </FadeIn>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

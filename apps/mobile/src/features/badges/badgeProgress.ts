@@ -42,12 +42,12 @@ export async function loadBadgeProgress(db: QueryRunner, now: number): Promise<B
 }
 
 /** Stores each locked badge whose threshold is reached, and returns those badges. */
-export async function grantBadges(tx: QueryRunner, now: number): Promise<Badge[]> {
+export async function grantBadges(tx: QueryRunner, now: number): Promise<BadgeProgress[]> {
   const reachedBadges = (await loadBadgeProgress(tx, now)).filter(
     ({ earnedAt, value, threshold }) => earnedAt === null && value >= threshold,
   );
   for (const { id } of reachedBadges) {
     await tx.insert(userBadges).values({ badgeId: id, earnedAt: now, syncStatus: 'pending' });
   }
-  return reachedBadges;
+  return reachedBadges.map((badge) => ({ ...badge, earnedAt: now }));
 }

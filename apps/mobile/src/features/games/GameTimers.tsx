@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Emoji } from '@/components/Emoji';
@@ -9,10 +10,11 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Column, Row } from '@/components/Stack';
 import { formatClock } from '@/i18n/formatters';
 
-import { useElapsedMs } from './useElapsedMs';
+import { REFRESH_INTERVAL_MS, useElapsedMs } from './useElapsedMs';
 import { useTimeout } from './useTimeout';
 
 const WARNING_SEC = 2;
+const COUNTDOWN_TIMING = { duration: REFRESH_INTERVAL_MS, easing: Easing.linear };
 
 export function Stopwatch(): ReactElement {
   return (
@@ -47,6 +49,7 @@ export function Countdown({
           progress={remainingMs / durationMs}
           accent={accent}
           height={10}
+          timing={COUNTDOWN_TIMING}
         />
       </Column>
       <PopIn key={remainingSec}>

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Level } from '@/api/types';
 import type { QueryRunner } from '@/database/database';
@@ -9,16 +9,16 @@ import { buildDeckFilter } from '@/features/scheduling/studyScope';
 
 import { loadForgottenCards } from './forgottenCards';
 import type { CardSource, GameOptions } from './gameModes';
-import { type RandomSource, selectRoundCards, shuffleItems } from './roundSelection';
+import { type RandomSource, selectRoundCards } from './roundSelection';
 
 /** A source that spans several decks contributes this many cards. One deck contributes all. */
 export const SAMPLE_SIZE = 50;
+const NO_LIMIT = -1;
 
 async function loadCandidateIds(
   db: QueryRunner,
   level: Level,
   source: CardSource,
-  random: RandomSource,
 ): Promise<string[]> {
   if (source.filter === 'forgotten') {
     return (await loadForgottenCards(db, level, SAMPLE_SIZE)).map((card) => card.id);
@@ -33,11 +33,10 @@ async function loadCandidateIds(
         buildDeckFilter(level, source),
         source.filter === 'studied' ? inArray(cards.id, studiedIds) : undefined,
       ),
-    );
-  const cardIds = rows.map((row) => row.id);
-  return source.deckId === undefined
-    ? shuffleItems(cardIds, random).slice(0, SAMPLE_SIZE)
-    : cardIds;
+    )
+    .orderBy(sql`random()`)
+    .limit(source.deckId === undefined ? SAMPLE_SIZE : NO_LIMIT);
+  return rows.map((row) => row.id);
 }
 
 export async function loadRoundCards(
@@ -46,6 +45,6 @@ export async function loadRoundCards(
   { mode, source }: GameOptions,
   random: RandomSource,
 ): Promise<StudyCard[]> {
-  const cardIds = await loadCandidateIds(db, level, source, random);
+  const cardIds = await loadCandidateIds(db, level, source);
   return selectRoundCards(mode, await loadStudyCards(db, inArray(cards.id, cardIds)), random);
 }

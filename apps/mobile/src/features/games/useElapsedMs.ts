@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useIsForeground } from '@/utils/useIsForeground';
 
-const REFRESH_INTERVAL_MS = 100;
+export const REFRESH_INTERVAL_MS = 100;
 
 /** Returns the time spent in the foreground since mount, computed from timestamps. */
 export function useElapsedMs(): number {

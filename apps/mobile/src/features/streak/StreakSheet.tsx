@@ -119,8 +119,8 @@ export function StreakSheet({ onClose }: { onClose: () => void }): ReactElement 
 const useStyles = createStylesHook((colors) => ({
   week: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   marker: {
-    width: 34,
-    height: 34,
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
