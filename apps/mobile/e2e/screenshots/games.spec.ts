@@ -22,6 +22,10 @@ test('game menu', async ({ app, page }) => {
 });
 
 test('matching', async ({ app, page }) => {
+  // Pads every question to the longest that an editor may write.
+  await app.executeSql(
+    `update cards set front = substr(front || ' ' || explanation || ' ' || trueStatement, 1, 159) || '?' where deckId like '%paragraph'`,
+  );
   await chooseDeck(app, 'Türkçe', 'Paragraf');
   await app.tap('games.matching');
   await pairFirstQuestion(app, false);

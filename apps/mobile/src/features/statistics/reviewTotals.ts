@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 
 import type { Level } from '@/api/types';
 import type { QueryRunner } from '@/database/database';
@@ -28,29 +28,29 @@ export async function loadOverallTotals(
 
 /** Returns the level's decks that have logs, in syllabus order. */
 export async function loadDeckTotals(db: QueryRunner, level: Level): Promise<DeckTotals[]> {
-  // Grouping by card first reads only the `review_logs_by_card` index, and joins once per card.
-  const cardTotals = db
+  // The cross join keeps `cards` as SQLite's outer loop, which then reads only covering indexes.
+  const totals = db
     .select({
-      cardId: reviewLogs.cardId,
-      reviewCount: sql`count(*)`.as('reviewCount'),
-      correctCount: sql`sum(${reviewLogs.rating} = 'easy')`.as('correctCount'),
+      deckId: cards.deckId,
+      reviewCount: count().as('reviewCount'),
+      correctCount: sql<number>`sum(${reviewLogs.rating} = 'easy')`.as('correctCount'),
     })
-    .from(reviewLogs)
-    .groupBy(reviewLogs.cardId)
-    .as('cardTotals');
+    .from(cards)
+    .crossJoin(reviewLogs)
+    .where(eq(reviewLogs.cardId, cards.id))
+    .groupBy(cards.deckId)
+    .as('totals');
   return db
     .select({
       deck: decks,
       subject: subjects,
-      reviewCount: sql<number>`sum(${cardTotals.reviewCount})`,
-      correctCount: sql<number>`sum(${cardTotals.correctCount})`,
+      reviewCount: totals.reviewCount,
+      correctCount: totals.correctCount,
     })
-    .from(cardTotals)
-    .innerJoin(cards, eq(cards.id, cardTotals.cardId))
-    .innerJoin(decks, eq(decks.id, cards.deckId))
+    .from(totals)
+    .innerJoin(decks, eq(decks.id, totals.deckId))
     .innerJoin(subjects, eq(subjects.id, decks.subjectId))
     .where(buildDeckFilter(level))
-    .groupBy(decks.id)
     .orderBy(subjects.sortIndex, subjects.id, decks.sortIndex, decks.id);
 }
 
