@@ -1,4 +1,10 @@
-import { captureScreen, installWithAutoTheme, installWithHistory, test } from '../support/screens';
+import {
+  captureScreen,
+  expect,
+  installWithAutoTheme,
+  installWithHistory,
+  test,
+} from '../support/screens';
 
 async function scrollToHeading(app, key) {
   await app.getText(key).evaluate((heading) => heading.scrollIntoView());
@@ -15,6 +21,7 @@ test('statistics, streak and badges', async ({ app, page }) => {
   await app.tap('home.startReview');
   await app.rateCard('easy');
   await app.tap('common.close');
+  await expect(page.getByText('İlk Adım')).toBeVisible();
   await captureScreen(app, 'review-summary-badges');
   await app.tap('common.continue');
   await app.openTab('Statistics');
