@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FadeIn } from '@/components/FadeIn';
-import { ListGroup, ListRow } from '@/components/ListGroup';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
@@ -15,11 +13,10 @@ import type { StudyOverview } from '@/features/scheduling/studyOverview';
 import { StreakPill } from '@/features/streak/StreakPill';
 
 import { CountdownBanner } from './CountdownBanner';
+import { Shortcuts } from './Shortcuts';
 import { TodayPanel } from './TodayPanel';
 
 function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const pace = usePace(overview);
   return (
     <>
@@ -34,13 +31,9 @@ function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
           <PaceNotice pace={pace} />
         </FadeIn>
       )}
-      <ListGroup>
-        <ListRow
-          emoji="puzzle-piece"
-          label={t('games.title')}
-          onPress={() => navigation.navigate('Games')}
-        />
-      </ListGroup>
+      <FadeIn index={3}>
+        <Shortcuts />
+      </FadeIn>
     </>
   );
 }

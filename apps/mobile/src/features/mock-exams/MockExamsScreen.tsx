@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +20,7 @@ import { useLocalMutation, useLocalQuery } from '@/runtime/useLocalQuery';
 import { spacing } from '@/theme/tokens';
 
 import { deleteMockExam, loadMockExams, type ScoredMockExam } from './mockExams';
+import { ScoreTrend } from './ScoreTrend';
 
 function MockExamRow({ exam }: { exam: ScoredMockExam }): ReactElement {
   const { t } = useTranslation();
@@ -75,6 +77,9 @@ export function MockExamsScreen({ navigation }: RootScreenProps<'MockExams'>): R
             </MessageView>
           ) : (
             <>
+              {uniq(exams.map((exam) => exam.level)).map((level) => (
+                <ScoreTrend key={level} level={level} exams={exams} />
+              ))}
               <ListGroup title={t('mockExams.listTitle')}>
                 {[...exams].reverse().map((exam) => (
                   <MockExamRow key={exam.id} exam={exam} />

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { StatTiles } from '@/components/StatTiles';
+import { ReadinessPanel } from '@/features/exam-plan/ReadinessPanel';
 import { StreakPill } from '@/features/streak/StreakPill';
 import { useFormatters } from '@/i18n/formatters';
 
@@ -82,6 +83,7 @@ export function StatisticsScreen(): ReactElement {
                 onPress={() => navigation.navigate('Badges')}
               />
             </ListGroup>
+            <ReadinessPanel />
             <SubjectSuccessChart subjectTotals={statistics.subjectTotals} />
             <StudyTimeChart dailySeconds={statistics.recentStudySeconds} />
             <LearnedCardsChart weeklyCounts={statistics.weeklyLearnedCounts} />
