@@ -11,6 +11,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 /** The flashcard's width on a 320 px phone. */
 const CARD_WIDTH = 288;
+/** The root element is a flex row, which would otherwise stretch the gallery to its height. */
+const GALLERY_STYLE = { flexWrap: 'wrap', alignSelf: 'flex-start' } as const;
 
 interface GalleryPage {
   cards: ApiSchemas['Card'][];
@@ -25,7 +27,7 @@ export function VisualGallery(): ReactElement {
   }, []);
   return (
     <ThemeProvider preference="auto">
-      <Row testID="gallery" align="stretch" style={{ flexWrap: 'wrap' }}>
+      <Row testID="gallery" align="stretch" isFlexible style={GALLERY_STYLE}>
         {page?.cards.map(({ id, back, visual }) => (
           <Panel key={id} id={id} gap="xs" style={{ width: CARD_WIDTH, padding: spacing.md }}>
             <AppText variant="tag">

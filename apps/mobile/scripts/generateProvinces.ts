@@ -1,8 +1,8 @@
 // Projects and simplifies Natural Earth's province borders for the map visual.
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { maxBy } from 'es-toolkit/array';
-import { round } from 'es-toolkit/math';
+import { chunk, maxBy } from 'es-toolkit/array';
+import { mean, round } from 'es-toolkit/math';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import { presimplify, simplify } from 'topojson-simplify';
@@ -10,7 +10,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import { parse } from 'yaml';
 
 import { projectPosition } from '@/features/visuals/mapProjection';
-import type { Point } from '@/features/visuals/types';
+import type { Box, Point } from '@/features/visuals/types';
 import { normalizeSearchText } from '@/utils/turkishText';
 
 type ProvinceTopology = Topology<{ tur: GeometryCollection<{ name: string | null }> }>;
@@ -27,10 +27,28 @@ function projectRing(ring: Position[]): Point[] {
   return ring.map(([longitude = 0, latitude = 0]) => projectPosition(latitude, longitude));
 }
 
-function getBoundsCenter(points: Point[]): Point {
+function getBounds(points: Point[]): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   const getMiddle = (values: number[]): number =>
     round((Math.min(...values) + Math.max(...values)) / 2, 1);
-  return { x: getMiddle(points.map(({ x }) => x)), y: getMiddle(points.map(({ y }) => y)) };
+  const getExtent = (values: number[]): number =>
+    round(Math.max(...values) - Math.min(...values), 1);
+  return { x: getMiddle(xs), y: getMiddle(ys), width: getExtent(xs), height: getExtent(ys) };
+}
+
+/** Returns the midpoint of the widest chord of `ring` at `y`, which is inside a concave ring too. */
+function getInteriorPoint(ring: Point[], y: number): Point {
+  const crossings = ring.flatMap((start, index) => {
+    const end = ring[index + 1];
+    if (!end || start.y > y === end.y > y) return [];
+    return start.x + ((y - start.y) / (end.y - start.y)) * (end.x - start.x);
+  });
+  const chords = chunk(
+    crossings.sort((a, b) => a - b),
+    2,
+  );
+  const widestChord = maxBy(chords, ([left = 0, right = 0]) => right - left) ?? [];
+  return { x: round(mean(widestChord), 1), y };
 }
 
 const source: ProvinceTopology = JSON.parse(
@@ -53,9 +71,12 @@ const provinces = names.map((name) => {
   const path = rings.map(
     (ring) => `M${ring.map(({ x, y }) => `${round(x, 1)} ${round(y, 1)}`).join('L')}Z`,
   );
+  const mainRing = maxBy(rings, (ring) => ring.length) ?? [];
+  const bounds = getBounds(mainRing);
   return {
     name,
-    center: getBoundsCenter(maxBy(rings, (ring) => ring.length) ?? []),
+    bounds,
+    center: getInteriorPoint(mainRing, bounds.y),
     path: path.join(''),
   };
 });

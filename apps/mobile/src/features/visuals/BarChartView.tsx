@@ -24,7 +24,7 @@ export function BarChartView(props: VisualProps<'barChart'>): ReactElement {
     <Column gap="sm" style={styles.chart}>
       {bars.map(({ label, value }, index) => {
         const accent = getEntryAccent(props, label);
-        const backgroundColor = accent ? colors[accent].text : colors.border;
+        const backgroundColor = colors[props.accent][accent ? 'text' : 'edge'];
         return (
           <View key={index}>
             <Row gap="sm">

@@ -1,108 +1,90 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Polygon } from 'react-native-svg';
 
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { FIGURE_WIDTH, fitFigure, markAngle, offsetLabel, placeSegmentLabel } from './figureLayout';
-import { getCentroid, getDirection } from './geometry';
+import { placeFigureLabels } from './figureLabels';
+import {
+  buildAnglePath,
+  FIGURE_WIDTH,
+  fitFigure,
+  listVisiblePointNames,
+  locateAngle,
+} from './figureLayout';
+import { formatPoints } from './geometry';
 import { SvgLabel } from './SvgLabel';
 import type { VisualProps } from './types';
 
-const LABEL_SIZE = 12;
-
 export function FigureView({ visual, accent }: VisualProps<'figure'>): ReactElement {
   const { colors } = useTheme();
-  const { height, scale, locatePoint } = fitFigure(visual);
-  const center = getCentroid(visual.points.map(({ name }) => locatePoint(name)));
+  const frame = useMemo(() => fitFigure(visual), [visual]);
+  const labels = useMemo(() => placeFigureLabels(visual, frame), [visual, frame]);
+  const { height, scale, locatePoint } = frame;
   const accentColor = colors[accent].text;
   const outline = {
     stroke: colors.textSecondary,
     strokeWidth: 1.6,
     strokeLinejoin: 'round',
   } as const;
-  const namedPoints = visual.points.filter(({ name }) => !name.startsWith('_'));
+  const labelColors = {
+    angle: colors.orange.text,
+    segment: colors.text,
+    highlightedSegment: accentColor,
+    point: colors.textSecondary,
+  };
   return (
     <View style={{ aspectRatio: FIGURE_WIDTH / height }}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${FIGURE_WIDTH} ${height}`}>
-        {visual.polygons.map((names, index) => {
-          const points = names.map(locatePoint).map(({ x, y }) => `${x},${y}`);
-          return (
+        <G testID="visual-marks">
+          {visual.polygons.map((names, index) => (
             <Polygon
               key={index}
-              points={points.join(' ')}
+              points={formatPoints(names.map(locatePoint))}
               fill={accentColor}
               fillOpacity={0.14}
               {...outline}
             />
-          );
-        })}
-        {visual.circles.map((circle, index) => {
-          const { x, y } = locatePoint(circle.center);
-          return (
-            <Circle key={index} cx={x} cy={y} r={circle.radius * scale} fill="none" {...outline} />
-          );
-        })}
-        {visual.segments.map(({ label, highlighted, dashed, ...names }, index) => {
-          const [start, end] = [locatePoint(names.start), locatePoint(names.end)];
-          const stroke = highlighted ? { stroke: accentColor, strokeWidth: 3 } : outline;
-          return (
-            <G key={index}>
+          ))}
+          {visual.circles.map((circle, index) => {
+            const { x, y } = locatePoint(circle.center);
+            return (
+              <Circle key={index} cx={x} cy={y} r={circle.radius * scale} fill="none" {...outline} />
+            );
+          })}
+          {visual.segments.map(({ highlighted, dashed, ...names }, index) => {
+            const [start, end] = [locatePoint(names.start), locatePoint(names.end)];
+            return (
               <Line
+                key={index}
                 x1={start.x}
                 y1={start.y}
                 x2={end.x}
                 y2={end.y}
                 strokeLinecap="round"
                 strokeDasharray={dashed ? '4 5' : undefined}
-                {...stroke}
+                {...(highlighted ? { stroke: accentColor, strokeWidth: 3 } : outline)}
               />
-              {label !== null && (
-                <SvgLabel
-                  text={label}
-                  center={placeSegmentLabel(start, end, center, label)}
-                  size={LABEL_SIZE}
-                  color={highlighted ? accentColor : colors.text}
-                />
-              )}
-            </G>
-          );
-        })}
-        {visual.angles.map(({ points: [start, vertex, end], label }, index) => {
-          // The square already says 90°.
-          const text = label === null || label === '90°' ? '' : label;
-          const { path, labelCenter } = markAngle(
-            locatePoint(start),
-            locatePoint(vertex),
-            locatePoint(end),
-            text,
-          );
-          return (
-            <G key={index}>
-              <Path d={path} fill="none" stroke={colors.orange.text} strokeWidth={1.6} />
-              <SvgLabel
-                text={text}
-                center={labelCenter}
-                size={LABEL_SIZE - 1}
-                color={colors.orange.text}
-              />
-            </G>
-          );
-        })}
-        {namedPoints.map(({ name }) => {
-          const point = locatePoint(name);
-          return (
-            <G key={name}>
-              <Circle cx={point.x} cy={point.y} r={2.5} fill={colors.text} />
-              <SvgLabel
-                text={name}
-                center={offsetLabel(point, getDirection(center, point), name)}
-                size={LABEL_SIZE}
-                color={colors.textSecondary}
-              />
-            </G>
-          );
-        })}
+            );
+          })}
+          {visual.angles.map(({ points }, index) => (
+            <Path
+              key={index}
+              d={buildAnglePath(locateAngle(frame, points))}
+              fill="none"
+              stroke={labelColors.angle}
+              strokeWidth={outline.strokeWidth}
+            />
+          ))}
+          {listVisiblePointNames(visual)
+            .map(locatePoint)
+            .map(({ x, y }, index) => (
+              <Circle key={index} cx={x} cy={y} r={2.5} fill={colors.text} />
+            ))}
+        </G>
+        {labels.map(({ kind, text, x, y }, index) => (
+          <SvgLabel key={index} text={text} center={{ x, y }} color={labelColors[kind]} />
+        ))}
       </Svg>
     </View>
   );

@@ -20,7 +20,7 @@ interface TypeStyle {
 
 function NodeRow({ nodes, ...type }: TypeStyle & { nodes: FormulaNode[] }): ReactElement {
   return (
-    <Row justify="center" style={styles.row}>
+    <Row testID="formula-row" justify="center" style={styles.row}>
       {nodes.map((node, index) => (
         <NodeView key={index} node={node} {...type} />
       ))}

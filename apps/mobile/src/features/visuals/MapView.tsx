@@ -1,42 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Line, Path, Polyline, Rect } from 'react-native-svg';
 
+import { AppText } from '@/components/AppText';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { getCentroid } from './geometry';
-import { LABEL_FONT_SIZE, placeLabels } from './labelLayout';
-import { MAP_SIZE, projectPosition } from './mapProjection';
+import { formatPoints } from './geometry';
+import { layOutMap, type MapLayout } from './mapLayout';
+import { MAP_SIZE } from './mapProjection';
 import provinceShapes from './provinces.generated.json';
 import { SvgLabel } from './SvgLabel';
-import type { Point, VisualOf, VisualProps } from './types';
+import type { VisualProps } from './types';
 
-const MAX_NAMED_PROVINCES = 4;
 const COUNTRY_PATH = provinceShapes.map((province) => province.path).join('');
 
-type MapVisual = VisualOf<'map'>;
-
-/** Returns a curve that starts and ends at the outer points and bends at those between. */
-function buildSmoothPath(points: Point[]): string {
-  return points
-    .map((point, index) => {
-      const next = points[index + 1];
-      if (index === 0) return `M${point.x} ${point.y}`;
-      if (!next) return `L${point.x} ${point.y}`;
-      return `Q${point.x} ${point.y} ${(point.x + next.x) / 2} ${(point.y + next.y) / 2}`;
-    })
-    .join('');
-}
-
-/** Returns the midpoint of the middle segment, which the smoothed curve passes through. */
-function getPathMiddle(points: Point[]): Point {
-  const endIndex = Math.floor(points.length / 2);
-  return getCentroid(points.slice(endIndex - 1, endIndex + 1));
-}
-
-function MarkerShape({ marker }: { marker: MapVisual['markers'][number] }): ReactElement {
+function MarkerShape({ marker }: { marker: MapLayout['markers'][number] }): ReactElement {
   const { colors } = useTheme();
-  const { x, y } = projectPosition(marker.lat, marker.lon);
+  const { x, y } = marker;
   const outline = { stroke: colors.background, strokeWidth: 1.2 };
   switch (marker.shape) {
     case 'peak':
@@ -48,84 +28,79 @@ function MarkerShape({ marker }: { marker: MapVisual['markers'][number] }): Reac
   }
 }
 
+function LabelPill(props: { label: MapLayout['labels'][number]; color: string }): ReactElement {
+  const { colors } = useTheme();
+  const { text, x, y, width, height } = props.label;
+  return (
+    <G>
+      <Rect
+        x={x - width / 2 + 1}
+        y={y - height / 2 + 1}
+        width={width - 2}
+        height={height - 2}
+        rx={height / 2 - 1}
+        fill={colors.surface}
+        stroke={props.color}
+        strokeWidth={0.8}
+      />
+      <SvgLabel text={text} center={{ x, y }} color={props.color} />
+    </G>
+  );
+}
+
 export function MapView({ visual, accent }: VisualProps<'map'>): ReactElement {
   const { colors } = useTheme();
-  const provinces = provinceShapes.filter((province) => visual.provinces.includes(province.name));
-  const paths = visual.paths.map((path) => ({
-    ...path,
-    points: path.points.map(([latitude, longitude]) => projectPosition(latitude, longitude)),
-  }));
+  const { provinces, markers, paths, labels, legend } = useMemo(() => layOutMap(visual), [visual]);
   const pathStyles = {
     river: { stroke: colors.blue.text, strokeWidth: 2.5 },
-    range: { stroke: colors.orange.text, strokeWidth: 7, strokeOpacity: 0.85 },
-    route: { stroke: colors.text, strokeWidth: 2, strokeDasharray: '4 4' },
+    range: { stroke: colors.orange.text, strokeWidth: 6, strokeOpacity: 0.85 },
+    route: { stroke: colors.text, strokeWidth: 2, strokeDasharray: '3 4' },
   };
-  const namedProvinces = provinces.length <= MAX_NAMED_PROVINCES ? provinces : [];
-  const labels = placeLabels(
-    [
-      ...visual.markers.map(({ label, lat, lon }) => ({
-        text: label,
-        anchor: projectPosition(lat, lon),
-      })),
-      ...paths.map(({ label, points }) => ({ text: label, anchor: getPathMiddle(points) })),
-      ...namedProvinces
-        .filter(({ name }) => !visual.markers.some((marker) => marker.label === name))
-        .map(({ name, center }) => ({ text: name, anchor: center })),
-    ],
-    MAP_SIZE,
-  );
+  const labelColors = { marker: colors.text, path: colors.text, province: colors[accent].text };
+  const hasMarks = paths.length + markers.length > 0;
   // Over a strong fill, lines and markers of the same colour would vanish.
-  const provinceFill =
-    paths.length + visual.markers.length > 0 ? colors[accent].edge : colors[accent].text;
+  const provinceFill = colors[accent][hasMarks ? 'edge' : 'text'];
   const borders = { stroke: colors.background, strokeWidth: 0.5, strokeLinejoin: 'round' } as const;
   return (
-    <View style={{ aspectRatio: MAP_SIZE.width / MAP_SIZE.height }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`}>
-        <Path d={COUNTRY_PATH} fill={colors.border} {...borders} />
-        {provinces.map(({ name, path }) => (
-          <Path key={name} d={path} fill={provinceFill} {...borders} />
-        ))}
-        {paths.map(({ points, style }, index) => (
-          <Path
-            key={index}
-            d={buildSmoothPath(points)}
-            fill="none"
-            strokeLinecap="round"
-            {...pathStyles[style]}
-          />
-        ))}
-        {labels.map(({ anchor, x, y }, index) => (
-          <Line
-            key={index}
-            x1={anchor.x}
-            y1={anchor.y}
-            x2={x}
-            y2={y}
-            stroke={colors[accent].text}
-          />
-        ))}
-        {visual.markers.map((marker, index) => (
-          <MarkerShape key={index} marker={marker} />
-        ))}
-        {labels.map(({ text, x, y, width, height }, index) => (
-          <G key={index}>
-            <Rect
-              x={x - width / 2}
-              y={y - height / 2}
-              width={width}
-              height={height}
-              rx={height / 2}
-              fill={colors[accent].text}
-            />
-            <SvgLabel
-              text={text}
-              center={{ x, y }}
-              size={LABEL_FONT_SIZE}
-              color={colors.background}
-            />
+    <View>
+      <View style={{ aspectRatio: MAP_SIZE.width / MAP_SIZE.height }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${MAP_SIZE.width} ${MAP_SIZE.height}`}>
+          <Path d={COUNTRY_PATH} fill={colors.textSecondary} fillOpacity={0.24} {...borders} />
+          {provinces.map(({ name, path }) => (
+            <Path key={name} d={path} fill={provinceFill} {...borders} />
+          ))}
+          {labels.map(({ kind, anchor, x, y }, index) => (
+            <Line key={index} x1={anchor.x} y1={anchor.y} x2={x} y2={y} stroke={labelColors[kind]} />
+          ))}
+          {!hasMarks &&
+            labels.map(({ anchor }, index) => (
+              <Circle key={index} cx={anchor.x} cy={anchor.y} r={1.6} fill={colors.background} />
+            ))}
+          <G testID="visual-marks">
+            {paths.map(({ points, style }, index) => (
+              <Polyline
+                key={index}
+                points={formatPoints(points)}
+                fill="none"
+                strokeLinecap="round"
+                strokeLinejoin="round"
+                {...pathStyles[style]}
+              />
+            ))}
+            {markers.map((marker, index) => (
+              <MarkerShape key={index} marker={marker} />
+            ))}
           </G>
-        ))}
-      </Svg>
+          {labels.map((label, index) => (
+            <LabelPill key={index} label={label} color={labelColors[label.kind]} />
+          ))}
+        </Svg>
+      </View>
+      {legend.length > 0 && (
+        <AppText variant="tag" tone={accent} isCentered>
+          {legend.join(', ')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -35,7 +35,7 @@ export function SentenceView(props: VisualProps<'sentence'>): ReactElement {
               ]}
             />
             {label !== null && (
-              <AppText variant={accent ? 'tag' : 'caption'} tone={accent ?? 'secondary'} isCentered>
+              <AppText variant={accent ? 'tag' : 'caption'} tone={accent ?? 'secondary'} isCentered style={styles.label}>
                 {label}
               </AppText>
             )}
@@ -49,5 +49,6 @@ export function SentenceView(props: VisualProps<'sentence'>): ReactElement {
 const styles = StyleSheet.create({
   sentence: { flexWrap: 'wrap', columnGap: 6, rowGap: spacing.sm, paddingVertical: spacing.xs },
   part: { maxWidth: '100%', gap: 2 },
+  label: { paddingHorizontal: 3 },
   underline: { height: 3, borderRadius: radius.pill },
 });

@@ -3,23 +3,23 @@ import { Text } from 'react-native-svg';
 
 import { fontFamily } from '@/theme/tokens';
 
+import { LABEL_FONT_SIZE } from './labelLayout';
 import type { Point } from './types';
 
 interface SvgLabelProps {
   text: string;
   center: Point;
   color: string;
-  size: number;
 }
 
-export function SvgLabel({ text, center, color, size }: SvgLabelProps): ReactElement {
-  const baselineY = center.y + size * 0.35;
+export function SvgLabel({ text, center, color }: SvgLabelProps): ReactElement {
+  const baselineY = center.y + LABEL_FONT_SIZE * 0.35;
   return (
     <Text
       x={center.x}
       y={baselineY}
       fill={color}
-      fontSize={size}
+      fontSize={LABEL_FONT_SIZE}
       fontFamily={fontFamily.extraBold}
       textAnchor="middle"
     >

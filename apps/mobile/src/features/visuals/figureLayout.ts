@@ -1,14 +1,19 @@
-import { getCentroid, getDirection, getTurn, movePoint } from './geometry';
+import { getDirection, getTurn, movePoint } from './geometry';
 import type { Point, VisualOf } from './types';
 
 export const FIGURE_WIDTH = 260;
-const MAX_FIGURE_HEIGHT = 170;
-const MARGIN = { x: 36, y: 24 };
-const ARC_RADIUS = 16;
+const MAX_FIGURE_HEIGHT = 190;
+const MARGIN = { x: 28, y: 22 };
+export const ARC_RADIUS = 16;
 const SQUARE_SIZE = 10;
 const RIGHT_ANGLE_TOLERANCE = 0.01;
-const LABEL_GAP = 11;
-const HALF_CHARACTER_WIDTH = 3.6;
+
+export interface Angle {
+  vertex: Point;
+  startDirection: number;
+  /** The signed size in radians. */
+  turn: number;
+}
 
 export interface FigureFrame {
   height: number;
@@ -55,45 +60,31 @@ export function fitFigure({ points, circles }: VisualOf<'figure'>): FigureFrame 
   };
 }
 
-/** Returns the centre for `text` so that it clears `point` in `direction`. */
-export function offsetLabel(point: Point, direction: number, text: string): Point {
-  const halfWidth = (text.length - 1) * HALF_CHARACTER_WIDTH;
-  return movePoint(point, direction, LABEL_GAP + halfWidth * Math.abs(Math.cos(direction)));
+/** Returns the drawn angle through three named points, of which the second is the vertex. */
+export function locateAngle(
+  { locatePoint }: FigureFrame,
+  [startName, vertexName, endName]: [string, string, string],
+): Angle {
+  const vertex = locatePoint(vertexName);
+  const startDirection = getDirection(vertex, locatePoint(startName));
+  const turn = getTurn(startDirection, getDirection(vertex, locatePoint(endName)));
+  return { vertex, startDirection, turn };
 }
 
-/** Puts a segment's label beside its middle, on the side that faces away from `figureCenter`. */
-export function placeSegmentLabel(
-  start: Point,
-  end: Point,
-  figureCenter: Point,
-  text: string,
-): Point {
-  const middle = getCentroid([start, end]);
-  const normal = getDirection(start, end) - Math.PI / 2;
-  const isOutward = Math.cos(normal - getDirection(figureCenter, middle)) >= 0;
-  return offsetLabel(middle, isOutward ? normal : normal + Math.PI, text);
+/** A point whose name starts with an underscore shows neither a dot nor its name. */
+export function listVisiblePointNames({ points }: VisualOf<'figure'>): string[] {
+  return points.map(({ name }) => name).filter((name) => !name.startsWith('_'));
 }
 
-/** Returns the arc, or the square, that marks an angle, and the place for its label. */
-export function markAngle(
-  start: Point,
-  vertex: Point,
-  end: Point,
-  text: string,
-): { path: string; labelCenter: Point } {
-  const startDirection = getDirection(vertex, start);
-  const turn = getTurn(startDirection, getDirection(vertex, end));
-  const bisector = startDirection + turn / 2;
+/** Returns the SVG path of the arc, or of the square, that marks an angle. */
+export function buildAnglePath({ vertex, startDirection, turn }: Angle): string {
   const isRightAngle = Math.abs(Math.abs(turn) - Math.PI / 2) < RIGHT_ANGLE_TOLERANCE;
   const radius = isRightAngle ? SQUARE_SIZE : ARC_RADIUS;
   const from = movePoint(vertex, startDirection, radius);
   const to = movePoint(vertex, startDirection + turn, radius);
-  const corner = movePoint(vertex, bisector, radius * Math.SQRT2);
+  const corner = movePoint(vertex, startDirection + turn / 2, radius * Math.SQRT2);
   const stroke = isRightAngle
     ? `L${corner.x} ${corner.y}L`
     : `A${radius} ${radius} 0 0 ${turn > 0 ? 1 : 0} `;
-  return {
-    path: `M${from.x} ${from.y}${stroke}${to.x} ${to.y}`,
-    labelCenter: offsetLabel(movePoint(vertex, bisector, ARC_RADIUS), bisector, text),
-  };
+  return `M${from.x} ${from.y}${stroke}${to.x} ${to.y}`;
 }

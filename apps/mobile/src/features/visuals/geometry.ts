@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy, range } from 'es-toolkit/math';
 
 import type { Point } from './types';
 
@@ -22,4 +22,33 @@ export function movePoint(point: Point, direction: number, distance: number): Po
 export function getTurn(fromDirection: number, toDirection: number): number {
   const difference = toDirection - fromDirection;
   return Math.atan2(Math.sin(difference), Math.cos(difference));
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Returns the point at `fraction` of the segment from `start` to `end`. */
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+/** Returns points along the polyline through `vertices`, at most `interval` apart. */
+export function samplePolyline(vertices: Point[], interval: number): Point[] {
+  return vertices.flatMap((start, index) => {
+    const end = vertices[index + 1];
+    if (!end) return start;
+    const count = Math.ceil(getDistance(start, end) / interval);
+    return range(count).map((step) => interpolatePoint(start, end, step / count));
+  });
+}
+
+/** Returns `count` directions that divide a full turn evenly, from `startDirection` on. */
+export function listDirections(count: number, startDirection = 0): number[] {
+  return range(count).map((step) => startDirection + (2 * Math.PI * step) / count);
+}
+
+/** Returns the `points` attribute of an SVG polygon or polyline. */
+export function formatPoints(points: Point[]): string {
+  return points.map(({ x, y }) => `${x},${y}`).join(' ');
 }

@@ -1,69 +1,106 @@
 import { minBy } from 'es-toolkit/array';
 import { clamp, sumBy } from 'es-toolkit/math';
 
-import type { Point } from './types';
+import { interpolatePoint } from './geometry';
+import type { Box, Point, Size } from './types';
 
 export const LABEL_FONT_SIZE = 12;
-const LABEL_HEIGHT = 18;
-const CHARACTER_WIDTH = 6.5;
-const LABEL_PADDING = 12;
-const ANCHOR_SIZE = 12;
-const VERTICAL_OFFSETS = [-20, 20, -40, 40, -60, 60];
-const DISTANCE_COST = 0.5;
+/** Approximate advance widths of Nunito ExtraBold, in em. The first match applies. */
+const CHARACTER_WIDTHS: [RegExp, number][] = [
+  [/[iıîIİjl .,:’']/, 0.29],
+  [/[frt()/°-]/, 0.4],
+  [/[mwMW]/, 0.9],
+  [/[A-ZÇĞÖŞÜ]/, 0.69],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.58;
+const LABEL_OVERLAP_WEIGHT = 20;
+/** The cost of a label that lies between another label and that label's anchor. */
+const CROSSING_COST = 150;
+const CROSSING_FRACTIONS = [0.2, 0.35, 0.5, 0.65];
 
-/** A rectangle, by its centre. */
-interface Box extends Point {
-  width: number;
-  height: number;
-}
-
-interface Label {
-  text: string;
+/** A candidate position: `gap` away from `anchor` in `direction`. */
+export interface Placement {
   anchor: Point;
+  direction: number;
+  gap: number;
+  /** Added to the cost of what the label covers there. The preferred placement has 0. */
+  cost: number;
 }
 
-export type PlacedLabel = Label & Box;
+export interface Label {
+  text: string;
+  placements: Placement[];
+}
+
+/** An area that labels avoid. `weight` is the cost of covering one square unit of it. */
+export type Obstacle = Box & { weight: number };
+
+interface LabelScene {
+  bounds: Size;
+  obstacles: Obstacle[];
+  /** The space on each side of a label's text. */
+  padding: Point;
+}
+
+type AnchoredBox = Box & { anchor: Point };
+
+export type PlacedLabel<Source extends Label> = Source & AnchoredBox;
+
+/** SVG text cannot be measured before it is drawn, so its width is estimated. */
+function estimateTextWidth(text: string): number {
+  const getWidth = (character: string): number =>
+    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+  return sumBy([...text], getWidth) * LABEL_FONT_SIZE;
+}
 
 function measureOverlap(a: Box, b: Box): number {
-  const width = (a.width + b.width) / 2 + 1 - Math.abs(a.x - b.x);
-  const height = (a.height + b.height) / 2 + 1 - Math.abs(a.y - b.y);
-  return Math.max(0, width) * Math.max(0, height);
+  const width = Math.min((a.width + b.width) / 2 - Math.abs(a.x - b.x), a.width, b.width);
+  const height = Math.min((a.height + b.height) / 2 - Math.abs(a.y - b.y), a.height, b.height);
+  return width > 0 && height > 0 ? width * height : 0;
 }
 
-/** Places each label inside `bounds`, near its anchor and clear of the anchors and other labels. */
-export function placeLabels(
-  labels: Label[],
-  bounds: { width: number; height: number },
-): PlacedLabel[] {
-  const obstacles: Box[] = labels.map(({ anchor }) => ({
-    ...anchor,
-    width: ANCHOR_SIZE,
-    height: ANCHOR_SIZE,
-  }));
-  return labels.map((label) => {
-    const { anchor } = label;
-    const width = label.text.length * CHARACTER_WIDTH + LABEL_PADDING;
-    const createBox = (offsetX: number, offsetY: number): Box => ({
-      x: clamp(anchor.x + offsetX, width / 2, bounds.width - width / 2),
-      y: clamp(anchor.y + offsetY, LABEL_HEIGHT / 2, bounds.height - LABEL_HEIGHT / 2),
-      width,
-      height: LABEL_HEIGHT,
-    });
-    const sideOffset = width / 2 + ANCHOR_SIZE;
-    const candidates: [Box, ...Box[]] = [
-      createBox(sideOffset, 0),
-      createBox(-sideOffset, 0),
-      ...VERTICAL_OFFSETS.flatMap((offsetY) =>
-        [0, sideOffset, -sideOffset].map((offsetX) => createBox(offsetX, offsetY)),
-      ),
-    ];
-    const box = minBy(
-      candidates,
-      (candidate) =>
-        sumBy(obstacles, (obstacle) => measureOverlap(candidate, obstacle)) +
-        DISTANCE_COST * Math.hypot(candidate.x - anchor.x, candidate.y - anchor.y),
-    );
-    obstacles.push(box);
-    return { ...label, ...box };
+function isCrossing(label: AnchoredBox, box: Box): boolean {
+  return CROSSING_FRACTIONS.some((fraction) => {
+    const { x, y } = interpolatePoint(label.anchor, label, fraction);
+    return Math.abs(x - box.x) < box.width / 2 && Math.abs(y - box.y) < box.height / 2;
   });
+}
+
+function getConflictCost(a: AnchoredBox, b: AnchoredBox): number {
+  const crossingCost = isCrossing(a, b) || isCrossing(b, a) ? CROSSING_COST : 0;
+  return crossingCost + LABEL_OVERLAP_WEIGHT * measureOverlap(a, b);
+}
+
+export function createObstacle(center: Point, size: number, weight: number): Obstacle {
+  return { ...center, width: size, height: size, weight };
+}
+
+/** Gives each label, in order, its cheapest placement inside the scene's bounds. */
+export function placeLabels<Source extends Label>(
+  labels: Source[],
+  { bounds, obstacles, padding }: LabelScene,
+): PlacedLabel<Source>[] {
+  const placedLabels: PlacedLabel<Source>[] = [];
+  for (const label of labels) {
+    const width = estimateTextWidth(label.text) + 2 * padding.x;
+    const height = LABEL_FONT_SIZE + 2 * padding.y;
+    const candidates = label.placements.map(({ anchor, direction, gap, cost }) => {
+      const x = anchor.x + Math.cos(direction) * (width / 2 + gap);
+      const y = anchor.y + Math.sin(direction) * (height / 2 + gap);
+      const box = {
+        x: clamp(x, width / 2, bounds.width - width / 2),
+        y: clamp(y, height / 2, bounds.height - height / 2),
+        width,
+        height,
+        anchor,
+      };
+      const overlapCost =
+        sumBy(obstacles, (obstacle) => obstacle.weight * measureOverlap(box, obstacle)) +
+        sumBy(placedLabels, (other) => getConflictCost(box, other));
+      return { box, cost: cost + overlapCost };
+    });
+    const best = minBy(candidates, ({ cost }) => cost);
+    if (best) placedLabels.push({ ...label, ...best.box });
+  }
+  return placedLabels;
 }

@@ -12,3 +12,11 @@ export interface Point {
   x: number;
   y: number;
 }
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle, by its centre. */
+export type Box = Point & Size;
