@@ -10,10 +10,10 @@ import { radius, spacing } from '@/theme/tokens';
 import { getEntryAccent } from './EntryBox';
 import type { VisualProps } from './types';
 
-/** Cards are Turkish in every interface language, and Turkish puts the percent sign first. */
+/** Cards are Turkish in every interface language, and Turkish puts % and ‰ first: %45 oy. */
 function formatValue(value: number, unit: string): string {
   const number = getFormatters('tr').formatNumber(value);
-  return unit === '%' ? `%${number}` : `${number} ${unit}`;
+  return /^[%‰]/.test(unit) ? `${unit.charAt(0)}${number}${unit.slice(1)}` : `${number} ${unit}`;
 }
 
 export function BarChartView(props: VisualProps<'barChart'>): ReactElement {

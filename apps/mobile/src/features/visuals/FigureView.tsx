@@ -49,7 +49,14 @@ export function FigureView({ visual, accent }: VisualProps<'figure'>): ReactElem
           {visual.circles.map((circle, index) => {
             const { x, y } = locatePoint(circle.center);
             return (
-              <Circle key={index} cx={x} cy={y} r={circle.radius * scale} fill="none" {...outline} />
+              <Circle
+                key={index}
+                cx={x}
+                cy={y}
+                r={circle.radius * scale}
+                fill="none"
+                {...outline}
+              />
             );
           })}
           {visual.segments.map(({ highlighted, dashed, ...names }, index) => {

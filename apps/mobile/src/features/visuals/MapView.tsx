@@ -70,7 +70,14 @@ export function MapView({ visual, accent }: VisualProps<'map'>): ReactElement {
             <Path key={name} d={path} fill={provinceFill} {...borders} />
           ))}
           {labels.map(({ kind, anchor, x, y }, index) => (
-            <Line key={index} x1={anchor.x} y1={anchor.y} x2={x} y2={y} stroke={labelColors[kind]} />
+            <Line
+              key={index}
+              x1={anchor.x}
+              y1={anchor.y}
+              x2={x}
+              y2={y}
+              stroke={labelColors[kind]}
+            />
           ))}
           {!hasMarks &&
             labels.map(({ anchor }, index) => (

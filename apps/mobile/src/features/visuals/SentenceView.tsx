@@ -35,7 +35,12 @@ export function SentenceView(props: VisualProps<'sentence'>): ReactElement {
               ]}
             />
             {label !== null && (
-              <AppText variant={accent ? 'tag' : 'caption'} tone={accent ?? 'secondary'} isCentered style={styles.label}>
+              <AppText
+                variant={accent ? 'tag' : 'caption'}
+                tone={accent ?? 'secondary'}
+                isCentered
+                style={styles.label}
+              >
                 {label}
               </AppText>
             )}

@@ -4,30 +4,33 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Stack';
-import { spacing } from '@/theme/tokens';
+import { fontSize, spacing } from '@/theme/tokens';
 
 import { EntryBox, getEntryAccent } from './EntryBox';
+import { estimateTextWidth } from './textWidth';
 import type { VisualProps } from './types';
 
-/** How many characters of small type fit in a row on the narrowest phone. */
-const ROW_CHARACTER_COUNT = 32;
+/** The width inside a row on a 320 px phone. */
+const MIN_ROW_WIDTH = 228;
+const COLUMN_GAP = 6;
+const WORD_MARGIN = 2;
 
-function measureLongest(texts: string[]): number {
-  return Math.max(...texts.map((text) => text.length));
+function measureWidest(texts: string[]): number {
+  return Math.max(...texts.map((text) => estimateTextWidth(text, fontSize.xs)));
 }
 
-/** Gives each column room for its longest word, and shares the rest by the length of its text. */
+/** Gives each column room for its widest word, and shares the rest by the width of its text. */
 function getColumnWeights(lines: string[][], columnCount: number): number[] {
   const columns = Array.from({ length: columnCount }, (_, index) =>
     lines.map((cells) => cells[index] ?? ''),
   );
-  const wordLengths = columns.map(
-    (cells) => measureLongest(cells.flatMap((cell) => cell.split(' '))) + 1,
+  const wordWidths = columns.map(
+    (cells) => measureWidest(cells.flatMap((cell) => cell.split(' '))) + WORD_MARGIN,
   );
-  const cellLengths = columns.map(measureLongest);
-  const spareCount = Math.max(0, ROW_CHARACTER_COUNT - sum(wordLengths));
-  return wordLengths.map(
-    (length, index) => length + (spareCount * (cellLengths[index] ?? 0)) / sum(cellLengths),
+  const cellWidths = columns.map(measureWidest);
+  const spareWidth = Math.max(0, MIN_ROW_WIDTH - COLUMN_GAP * (columnCount - 1) - sum(wordWidths));
+  return wordWidths.map(
+    (width, index) => width + (spareWidth * (cellWidths[index] ?? 0)) / sum(cellWidths),
   );
 }
 
@@ -38,7 +41,12 @@ export function TableView(props: VisualProps<'table'>): ReactElement {
     <Column gap="xs">
       <Row align="flex-end" style={[styles.row, styles.header]}>
         {headers.map((header, index) => (
-          <AppText key={index} variant="caption" tone="secondary" style={{ flex: weights[index] }}>
+          <AppText
+            key={index}
+            variant="caption"
+            tone="secondary"
+            style={[styles.cell, { flex: weights[index] }]}
+          >
             {header}
           </AppText>
         ))}
@@ -52,7 +60,7 @@ export function TableView(props: VisualProps<'table'>): ReactElement {
                 key={index}
                 variant={index === 0 ? 'tag' : 'caption'}
                 tone={index === 0 ? accent : undefined}
-                style={{ flex: weights[index] }}
+                style={[styles.cell, { flex: weights[index] }]}
               >
                 {cell}
               </AppText>
@@ -65,6 +73,8 @@ export function TableView(props: VisualProps<'table'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', gap: COLUMN_GAP },
+  // As in Yoga, a long word must not widen its cell and misalign the column.
+  cell: { minWidth: 0 },
   header: { paddingHorizontal: spacing.sm },
 });

@@ -82,7 +82,10 @@ function listAnglePlacements({ vertex, startDirection, turn }: Angle): Placement
 }
 
 /** Returns points along every line, circle and angle mark of a figure. */
-function sampleStrokes({ polygons, segments, circles, angles }: Figure, frame: FigureFrame): Point[] {
+function sampleStrokes(
+  { polygons, segments, circles, angles }: Figure,
+  frame: FigureFrame,
+): Point[] {
   const { locatePoint, scale } = frame;
   const polylines = [
     ...polygons.map((names) => [...names, ...names.slice(0, 1)].map(locatePoint)),
@@ -112,13 +115,21 @@ export function placeFigureLabels(figure: Figure, frame: FigureFrame): PlacedLab
     // The square already says 90°.
     label === null || label === '90°'
       ? []
-      : [{ kind: 'angle', text: label, placements: listAnglePlacements(locateAngle(frame, points)) }],
+      : [
+          {
+            kind: 'angle',
+            text: label,
+            placements: listAnglePlacements(locateAngle(frame, points)),
+          },
+        ],
   );
-  const segmentLabels = figure.segments.flatMap(({ start, end, label, highlighted }): FigureLabel[] => {
-    if (label === null) return [];
-    const placements = listSegmentPlacements(locatePoint(start), locatePoint(end), center);
-    return [{ kind: highlighted ? 'highlightedSegment' : 'segment', text: label, placements }];
-  });
+  const segmentLabels = figure.segments.flatMap(
+    ({ start, end, label, highlighted }): FigureLabel[] => {
+      if (label === null) return [];
+      const placements = listSegmentPlacements(locatePoint(start), locatePoint(end), center);
+      return [{ kind: highlighted ? 'highlightedSegment' : 'segment', text: label, placements }];
+    },
+  );
   const pointLabels = listVisiblePointNames(figure).map((name): FigureLabel => ({
     kind: 'point',
     text: name,

@@ -2,17 +2,10 @@ import { minBy } from 'es-toolkit/array';
 import { clamp, sumBy } from 'es-toolkit/math';
 
 import { interpolatePoint } from './geometry';
+import { estimateTextWidth } from './textWidth';
 import type { Box, Point, Size } from './types';
 
 export const LABEL_FONT_SIZE = 12;
-/** Approximate advance widths of Nunito ExtraBold, in em. The first match applies. */
-const CHARACTER_WIDTHS: [RegExp, number][] = [
-  [/[iıîIİjl .,:’']/, 0.29],
-  [/[frt()/°-]/, 0.4],
-  [/[mwMW]/, 0.9],
-  [/[A-ZÇĞÖŞÜ]/, 0.69],
-];
-const DEFAULT_CHARACTER_WIDTH = 0.58;
 const LABEL_OVERLAP_WEIGHT = 20;
 /** The cost of a label that lies between another label and that label's anchor. */
 const CROSSING_COST = 150;
@@ -46,13 +39,6 @@ type AnchoredBox = Box & { anchor: Point };
 
 export type PlacedLabel<Source extends Label> = Source & AnchoredBox;
 
-/** SVG text cannot be measured before it is drawn, so its width is estimated. */
-function estimateTextWidth(text: string): number {
-  const getWidth = (character: string): number =>
-    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH;
-  return sumBy([...text], getWidth) * LABEL_FONT_SIZE;
-}
-
 function measureOverlap(a: Box, b: Box): number {
   const width = Math.min((a.width + b.width) / 2 - Math.abs(a.x - b.x), a.width, b.width);
   const height = Math.min((a.height + b.height) / 2 - Math.abs(a.y - b.y), a.height, b.height);
@@ -82,7 +68,7 @@ export function placeLabels<Source extends Label>(
 ): PlacedLabel<Source>[] {
   const placedLabels: PlacedLabel<Source>[] = [];
   for (const label of labels) {
-    const width = estimateTextWidth(label.text) + 2 * padding.x;
+    const width = estimateTextWidth(label.text, LABEL_FONT_SIZE) + 2 * padding.x;
     const height = LABEL_FONT_SIZE + 2 * padding.y;
     const candidates = label.placements.map(({ anchor, direction, gap, cost }) => {
       const x = anchor.x + Math.cos(direction) * (width / 2 + gap);
