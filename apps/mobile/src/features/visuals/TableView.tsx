@@ -14,6 +14,8 @@ import type { VisualProps } from './types';
 const MIN_ROW_WIDTH = 228;
 const COLUMN_GAP = 6;
 const WORD_MARGIN = 2;
+/** A space, or the hyphen between two names. A suffix such as “-ı” stays with its word. */
+const LINE_BREAK = / |(?<=-)(?=[A-ZÇİÖŞÜ])/;
 
 function measureWidest(texts: string[]): number {
   return Math.max(...texts.map((text) => estimateTextWidth(text, fontSize.xs)));
@@ -25,7 +27,7 @@ function getColumnWeights(lines: string[][], columnCount: number): number[] {
     lines.map((cells) => cells[index] ?? ''),
   );
   const wordWidths = columns.map(
-    (cells) => measureWidest(cells.flatMap((cell) => cell.split(' '))) + WORD_MARGIN,
+    (cells) => measureWidest(cells.flatMap((cell) => cell.split(LINE_BREAK))) + WORD_MARGIN,
   );
   const cellWidths = columns.map(measureWidest);
   const spareWidth = Math.max(0, MIN_ROW_WIDTH - COLUMN_GAP * (columnCount - 1) - sum(wordWidths));
