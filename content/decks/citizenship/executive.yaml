@@ -299,7 +299,12 @@ cards:
     trueStatement: Bakanlar milletvekili seçilme yeterliliği olanlar arasından atanır.
     falseStatement: Bakanlar yalnızca kırk yaşını dolduranlar arasından atanır.
     source: Anayasa m. 106
-    visual: { kind: table, headers: [Görev, En az yaş, Öğrenim], rows: [[Cumhurbaşkanı, "40", Yükseköğrenim], [Yardımcı ve bakan, "18", İlkokul]], highlight: [Yardımcı ve bakan] }
+    visual:
+      kind: table
+      headers: [Görev, Yaş, Öğrenim]
+      rows: [[Cumhurbaşkanı, 40, Yükseköğrenim], [Yardımcı ve bakan, 18, İlkokul]]
+      highlight: [Yardımcı ve bakan]
+      caption: Aranan en düşük yaş ve öğrenim
   - id: mza7cc7r
     front: Anayasa’ya göre Cumhurbaşkanı kaç yardımcı atayabilir?
     back: Bir ya da daha fazla

@@ -407,7 +407,7 @@ cards:
     trueStatement: Danıştay üyelerinin dörtte birini Cumhurbaşkanı seçer.
     falseStatement: Danıştay üyelerinin dörtte üçünü Cumhurbaşkanı seçer.
     source: Anayasa m. 155
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: HSK, value: 75 }, { label: Cumhurbaşkanı, value: 25 }], highlight: [Cumhurbaşkanı], caption: Danıştay üyelerini seçenler }
+    visual: { kind: barChart, unit: '%', bars: [{ label: HSK, value: 75 }, { label: Cumhurbaşkanı, value: 25 }], highlight: [Cumhurbaşkanı], caption: Danıştay üyelerini seçenler }
   - id: hs1ky6pq
     front: Danıştay Başsavcısını kim seçer?
     back: Danıştay Genel Kurulu

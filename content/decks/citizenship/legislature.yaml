@@ -391,7 +391,7 @@ cards:
     trueStatement: Milletvekili seçiminde ülke barajı 2022’den beri yüzde 7’dir.
     falseStatement: Milletvekili seçiminde ülke barajı 2022’den beri yüzde 5’tir.
     source: 2839 s. K. m. 33
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: 1983–2022, value: 10 }, { label: 2022’den beri, value: 7 }], highlight: [2022’den beri] }
+    visual: { kind: barChart, unit: '%', bars: [{ label: 1983–2022, value: 10 }, { label: 2022’den beri, value: 7 }], highlight: [2022’den beri] }
   - id: cd6lar47
     front: TBMM’de siyasi parti grubu kurmak için en az kaç milletvekili gerekir?
     back: Yirmi

@@ -338,7 +338,10 @@ cards:
     explanation: Aynı enlemde doğudaki kent Güneş’i önce görür ve orada Güneş daha önce batar.
     trueStatement: Güneş Erzurum’da Ankara’dakinden önce batar.
     falseStatement: Güneş Ankara’da Erzurum’dakinden önce batar.
-    visual: { kind: map, provinces: [Ankara, Erzurum], paths: [{ label: Dönüş yönü, style: route, points: [[39.9, 32.85], [39.9, 41.27]] }] }
+    visual:
+      kind: map
+      provinces: [Ankara, Erzurum]
+      paths: [{ label: Batıdan doğuya dönüş, style: route, points: [[39.9, 32.85], [39.9, 41.27]] }]
   - id: rbai7zt0
     front: 21 Mart’ta öğle vakti 40° kuzey enlemindeki düz bir zemine güneş ışınları kaç derecelik açıyla gelir?
     back: 50°

@@ -86,7 +86,11 @@ cards:
     explanation: Konya’nın güneyi ve Taşeli büyük diri faylara uzaktır; öteki iki il ana fay üzerindedir.
     trueStatement: Karaman’da deprem tehlikesi Düzce’dekinden düşüktür.
     falseStatement: Düzce’de deprem tehlikesi Karaman’dakinden düşüktür.
-    visual: { kind: map, provinces: [Karaman, Düzce, Erzincan], paths: [{ label: KAF, style: route, points: [[40.72, 29.9], [40.75, 31.6], [41.05, 34.0], [40.65, 36.7], [39.75, 39.5], [39.3, 41.0]] }] }
+    visual:
+      kind: map
+      provinces: [Karaman, Düzce, Erzincan]
+      paths: [{ label: KAF, style: route, points: [[40.72, 29.9], [40.75, 31.6], [41.05, 34.0], [40.65, 36.7], [39.75, 39.5], [39.3, 41.0]] }]
+      caption: 'Karaman, Kuzey Anadolu Fayı’ndan (KAF) uzaktadır'
   - id: z57qzhop
     front: Türkiye’deki yıkıcı depremler oluşum bakımından hangi türdendir?
     back: Tektonik deprem

@@ -18,17 +18,17 @@ sharedVisuals:
       - { date: Günümüz, label: Doğurganlığı yeniden teşvik }
   growth:
     kind: barChart
-    unit: binde
+    unit: '‰'
     bars: [{ label: 1927–1935, value: 21.1 }, { label: 1940–1945, value: 10.6 }, { label: 1945–1950, value: 21.7 }, { label: 1955–1960, value: 28.5 }, { label: 1990–2000, value: 18.3 }]
     caption: Sayım dönemlerinde yıllık nüfus artış hızı
   ageGroups:
     kind: barChart
-    unit: yüzde
+    unit: '%'
     bars: [{ label: 0–14 yaş, value: 20.9 }, { label: 15–64 yaş, value: 68.4 }, { label: 65 yaş ve üzeri, value: 10.6 }]
     caption: Yaş gruplarının payı (TÜİK, 2024)
   employment:
     kind: barChart
-    unit: yüzde
+    unit: '%'
     bars: [{ label: Hizmet, value: 58 }, { label: Sanayi, value: 21 }, { label: Tarım, value: 15 }, { label: İnşaat, value: 7 }]
     caption: İstihdamın dağılımı (2024, yuvarlanmış)
   densities:
@@ -215,7 +215,7 @@ cards:
     explanation: Doğumların azalması ve ömrün uzaması yaşlıların payını sürekli artırmaktadır.
     trueStatement: Yaşlı nüfus oranı 2023’te yüzde 10’u aştı.
     falseStatement: Yaşlı nüfus oranı 2023’te yüzde 20’yi aştı.
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: 2007, value: 7.1 }, { label: 2022, value: 9.9 }, { label: 2023, value: 10.2 }, { label: 2024, value: 10.6 }], highlight: [2023], caption: 65 yaş ve üzeri nüfusun payı }
+    visual: { kind: barChart, unit: '%', bars: [{ label: 2007, value: 7.1 }, { label: 2022, value: 9.9 }, { label: 2023, value: 10.2 }, { label: 2024, value: 10.6 }], highlight: [2023], caption: 65 yaş ve üzeri nüfusun payı }
   - id: escvmt0j
     front: Türkiye’nin nüfus piramidinde tabanın daralması neyi gösterir?
     back: Doğumların azaldığını
@@ -257,14 +257,14 @@ cards:
     explanation: İl ve ilçe merkezlerinin payı 1927’de dörtte birdi; göçlerle yarıyı aştı.
     trueStatement: Kent nüfusu kır nüfusunu ilk kez 1985 sayımında geçti.
     falseStatement: Kent nüfusu kır nüfusunu ilk kez 1950 sayımında geçti.
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: 1927, value: 24 }, { label: 1950, value: 25 }, { label: 1980, value: 44 }, { label: 1985, value: 53 }, { label: 2000, value: 65 }], highlight: [1985], caption: İl ve ilçe merkezlerinde yaşayanların payı }
+    visual: { kind: barChart, unit: '%', bars: [{ label: 1927, value: 24 }, { label: 1950, value: 25 }, { label: 1980, value: 44 }, { label: 1985, value: 53 }, { label: 2000, value: 65 }], highlight: [1985], caption: İl ve ilçe merkezlerinde yaşayanların payı }
   - id: hlxhtqb2
     front: İl ve ilçe merkezlerinde yaşayanların oranının 2013’te birden yüzde 90’ı aşmasının nedeni nedir?
     back: Büyükşehirlerde köylerin mahalle yapılması
     explanation: Sıçrama göçten değil, 6360 sayılı Kanun’un getirdiği idari değişiklikten doğmuştur.
     trueStatement: Kent nüfusunun 2013’teki sıçraması idari düzenlemeden kaynaklandı.
     falseStatement: Kent nüfusunun 2013’teki sıçraması doğum patlamasından kaynaklandı.
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: 2012, value: 77.3 }, { label: 2013, value: 91.3 }], highlight: [2013], caption: İl ve ilçe merkezlerinde yaşayanların payı }
+    visual: { kind: barChart, unit: '%', bars: [{ label: 2012, value: 77.3 }, { label: 2013, value: 91.3 }], highlight: [2013], caption: İl ve ilçe merkezlerinde yaşayanların payı }
   - id: pvm07aq4
     front: Toplam nüfusun yüz ölçümüne bölünmesiyle hangi yoğunluk bulunur?
     back: Aritmetik nüfus yoğunluğu
@@ -467,7 +467,11 @@ cards:
     explanation: Sanayi, ticaret ve turizm olanakları Marmara, Ege ve Akdeniz’de yoğunlaşmıştır.
     trueStatement: İç göçler genellikle doğudan batıya yönelir.
     falseStatement: İç göçler genellikle batıdan doğuya yönelir.
-    visual: { kind: map, provinces: [İstanbul, Kocaeli, Bursa, İzmir, Antalya], paths: [{ label: Ana göç yönü, style: route, points: [[39.7, 43.0], [39.7, 36.0], [40.7, 30.0]] }] }
+    visual:
+      kind: map
+      provinces: [İstanbul, Kocaeli, Bursa, İzmir, Antalya]
+      paths: [{ label: Doğudan batıya göç, style: route, points: [[39.7, 43.0], [39.7, 36.0], [40.7, 30.0]] }]
+      caption: Göç alan başlıca iller
   - id: td37fx0n
     front: İç göçler bir ülkenin toplam nüfusunu doğrudan nasıl etkiler?
     back: Değiştirmez
@@ -558,7 +562,9 @@ cards:
     explanation: Türkiye konumu gereği aynı anda göç veren, göç alan ve göçe yol olan bir ülkedir.
     trueStatement: Türkiye, Avrupa’ya yönelen göçlerde transit ülkedir.
     falseStatement: Türkiye, Avrupa’ya yönelen göç yollarının dışındadır.
-    visual: { kind: map, paths: [{ label: Transit göç, style: route, points: [[38.6, 44.2], [39.3, 37.0], [40.8, 30.0], [41.6, 26.5]] }] }
+    visual:
+      kind: map
+      paths: [{ label: Asya’dan Avrupa’ya, style: route, points: [[38.6, 44.2], [39.3, 37.0], [40.8, 30.0], [41.6, 26.5]] }]
   - id: bkbhx11l
     front: Halfeti, Hasankeyf ve Yusufeli’de halkın yer değiştirmek zorunda kalmasının ortak nedeni nedir?
     back: Baraj yapımı

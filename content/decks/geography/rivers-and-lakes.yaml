@@ -42,7 +42,7 @@ sharedVisuals:
       - [Yamaç (vadi), Soğuk ve yağışa bağlı]
   salinity:
     kind: barChart
-    unit: binde
+    unit: '‰'
     bars: [{ label: Karadeniz, value: 18 }, { label: Marmara, value: 23 }, { label: Akdeniz, value: 39 }]
     caption: Yüzey suyunda yaklaşık tuzluluk (uzun yıllar ortalaması)
 cards:

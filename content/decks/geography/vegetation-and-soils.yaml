@@ -293,7 +293,7 @@ cards:
     explanation: Orman alanı 23 milyon hektar dolayındadır; bunun bir bölümü seyrek, boşluklu ormandır.
     trueStatement: 2023’te Türkiye’nin yaklaşık yüzde 30’u orman alanıydı.
     falseStatement: 2023’te Türkiye’nin yaklaşık yüzde 60’ı orman alanıydı.
-    visual: { kind: barChart, unit: yüzde, bars: [{ label: Orman, value: 30 }, { label: Diğer alanlar, value: 70 }], highlight: [Orman], caption: '2023, yaklaşık paylar' }
+    visual: { kind: barChart, unit: '%', bars: [{ label: Orman, value: 30 }, { label: Diğer alanlar, value: 70 }], highlight: [Orman], caption: '2023, yaklaşık paylar' }
   - id: ww3unjs0
     front: Tuz Gölü kıyısındaki çorak toprağa uyum sağlamış bitkilere ne denir?
     back: Halofit (tuzcul) bitkiler

@@ -598,7 +598,11 @@ cards:
     explanation: Batıdaki Kuvayımilliye’nin asker ve ikmal işlerini düzenleyen bölgesel kongrelerdir.
     trueStatement: Balıkesir ve Alaşehir kongreleri Yunan işgaline karşı toplandı.
     falseStatement: Balıkesir ve Alaşehir kongreleri Fransız işgaline karşı toplandı.
-    visual: { kind: map, provinces: [Balıkesir], markers: [{ label: Alaşehir, lat: 38.35, lon: 28.52 }] }
+    visual:
+      kind: map
+      provinces: [Balıkesir]
+      markers: [{ label: Alaşehir, lat: 38.35, lon: 28.52 }]
+      caption: Kongrelerin toplandığı yerler
   - id: l2muck2b
     front: Temmuz 1919’daki Balıkesir ve ardından Alaşehir kongrelerine başkanlık eden kimdir?
     back: Hacim Muhittin Bey (Çarıklı)

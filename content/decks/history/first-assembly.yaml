@@ -291,7 +291,11 @@ cards:
     explanation: Ankara’ya yakın bu tehdidi bastırmak için Çerkez Ethem batıdan çağrıldı.
     trueStatement: 1920 Yozgat Ayaklanması’nı Çapanoğulları çıkardı.
     falseStatement: 1920 Yozgat Ayaklanması’nı Karaosmanoğulları çıkardı.
-    visual: { kind: map, provinces: [Yozgat], markers: [{ label: Ankara, lat: 39.93, lon: 32.85 }] }
+    visual:
+      kind: map
+      provinces: [Yozgat]
+      markers: [{ label: Ankara, lat: 39.93, lon: 32.85 }]
+      caption: Ayaklanma Ankara’nın yakınındaki Yozgat’ta çıktı
   - id: xk3hhuah
     front: Delibaş Mehmet, Ekim 1920’de TBMM’ye karşı hangi ilde ayaklandı?
     back: Konya

@@ -24,7 +24,7 @@ sharedVisuals:
       - [Divanü Lügati’t-Türk, Kaşgarlı Mahmut, Türkçe sözlük]
       - [Atabetü’l-Hakayık, Edip Ahmet Yükneki, Ahlak ve öğüt]
       - [Divan-ı Hikmet, Ahmet Yesevi, Tasavvuf]
-      - [Siyasetname, Nizamülmülk, Hükümdara öğütler]
+      - [Siyasetname, Nizamülmülk, Sultana öğütler]
       - [Şehname, Firdevsi, İran destanı]
       - [Muhakemetü’l-Lügateyn, Ali Şir Nevai, Türkçe ile Farsça]
   scholars:

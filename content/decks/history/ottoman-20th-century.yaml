@@ -293,7 +293,10 @@ cards:
     explanation: Kırklareli ve Lüleburgaz’da yenilen ordu, başkentin hemen batısında tutunabildi.
     trueStatement: Bulgar ordusu 1912’de Çatalca’da durduruldu.
     falseStatement: Bulgar ordusu 1912’de Lüleburgaz’da durduruldu.
-    visual: { kind: map, markers: [{ label: Çatalca, lat: 41.14, lon: 28.46 }], provinces: [Kırklareli] }
+    visual:
+      kind: map
+      markers: [{ label: Çatalca, lat: 41.14, lon: 28.46 }]
+      provinces: [İstanbul]
   - id: nz6huicz
     front: Balkan Savaşları’nda Hamidiye kruvazörüyle yaptığı akınlarla tanınan komutan kimdir?
     back: Rauf Bey (Orbay)
@@ -363,7 +366,9 @@ cards:
     explanation: Yüz binlerce muhacir, kaybedilen topraklardan İstanbul’a ve Anadolu’ya sığındı.
     trueStatement: Balkan Savaşları, Rumeli’den Anadolu’ya büyük göçlere yol açtı.
     falseStatement: Balkan Savaşları, Anadolu’dan Rumeli’ye büyük göçlere yol açtı.
-    visual: { kind: map, paths: [{ label: Göç yönü, style: route, points: [[41.7, 26.2], [41.0, 28.95], [39.8, 30.5], [38.7, 32.5]] }] }
+    visual:
+      kind: map
+      paths: [{ label: Rumeli’den Anadolu’ya, style: route, points: [[41.7, 26.2], [41.0, 28.95], [39.8, 30.5], [38.7, 32.5]] }]
   - id: f4beqett
     front: I. Dünya Savaşı’nı başlatan kıvılcım hangi olaydır?
     back: Saraybosna suikastı
@@ -468,7 +473,10 @@ cards:
     explanation: Enver Paşa’nın yönettiği taarruzun ardından Doğu Anadolu Rus ilerleyişine açık kaldı.
     trueStatement: Sarıkamış Harekâtı, Rus ordusuna karşı düzenlendi.
     falseStatement: Sarıkamış Harekâtı, İngiliz ordusuna karşı düzenlendi.
-    visual: { kind: map, provinces: [Erzurum], markers: [{ label: Sarıkamış, lat: 40.33, lon: 42.59 }] }
+    visual:
+      kind: map
+      provinces: [Kars]
+      markers: [{ label: Sarıkamış, lat: 40.33, lon: 42.59 }]
   - id: iezrhp41
     front: Mustafa Kemal 1916’da hangi iki şehri Ruslardan geri aldı?
     back: Muş ve Bitlis

@@ -226,7 +226,11 @@ cards:
     explanation: Birlikler Kütahya yöresinden hızla İnönü’ye döndü; zaferden sonra isyan da bastırıldı.
     trueStatement: I. İnönü Muharebesi, Çerkez Ethem Ayaklanması sırasında yapıldı.
     falseStatement: I. İnönü Muharebesi, Anzavur Ayaklanması sırasında yapıldı.
-    visual: { kind: map, provinces: [Kütahya], markers: [{ label: İnönü, lat: 39.82, lon: 30.14 }] }
+    visual:
+      kind: map
+      provinces: [Kütahya]
+      markers: [{ label: İnönü, lat: 39.82, lon: 30.14 }]
+      caption: 'Yunan saldırısı İnönü’de, ayaklanma Kütahya çevresinde'
   - id: gpo5fa7n
     front: Yunan ordusu İnönü muharebelerinde hangi demir yolu kavşağını ele geçirmeyi hedefliyordu?
     back: Eskişehir

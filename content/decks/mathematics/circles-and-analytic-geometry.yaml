@@ -47,7 +47,14 @@ cards:
     explanation: Teğet-kiriş açı, çevre açı gibi, gördüğü yayın yarısıyla ölçülür.
     trueStatement: 60 derecelik teğet-kiriş açı 120 derecelik yayı görür.
     falseStatement: 60 derecelik teğet-kiriş açı 30 derecelik yayı görür.
-    visual: { kind: figure, description: 60 derecelik teğet-kiriş açı ve aynı yayın 120 derecelik merkez açısı, points: [{ name: O, x: 0, y: 0 }, { name: T, x: 0, y: -5 }, { name: A, x: 4.33, y: 2.5 }, { name: _p, x: 7, y: -5 }, { name: _q, x: -5, y: -5 }], circles: [{ center: O, radius: 5 }], segments: [{ start: _q, end: _p }, { start: T, end: A, highlighted: true }, { start: O, end: T, dashed: true }, { start: O, end: A, dashed: true }], angles: [{ points: [_p, T, A], label: 60° }, { points: [T, O, A], label: 120° }] }
+    visual:
+      kind: figure
+      description: '60 derecelik teğet-kiriş açı ve aynı yayın 120 derecelik merkez açısı'
+      points: [{ name: O, x: 0, y: 0 }, { name: T, x: 0, y: -5 }, { name: A, x: 4.33, y: 2.5 }, { name: _p, x: 7, y: -5 }, { name: _q, x: -5, y: -5 }]
+      circles: [{ center: O, radius: 5 }]
+      segments: [{ start: _q, end: _p }, { start: T, end: A, highlighted: true }, { start: O, end: T, dashed: true }, { start: O, end: A, dashed: true }]
+      angles: [{ points: [_p, T, A] }, { points: [T, O, A] }]
+      caption: 'T’deki açı 60°; O’daki merkez açı ve TA yayı 120°'
   - id: w2x84hme
     front: Çemberin içinde kesişen iki kirişin oluşturduğu bir açı ile ters açısı 40° ve 100°’lik yayları görüyor. Bu açı kaçtır?
     back: 70°

@@ -330,4 +330,9 @@ cards:
     explanation: Çarpımlar eşitken katsayısı küçük olan sayı büyüktür; hepsini 12’ye eşitleyerek deneyebilirsiniz.
     trueStatement: Pozitif sayılarda 2a = 3b = 4c ise en büyük sayı a’dır.
     falseStatement: Pozitif sayılarda 2a = 3b = 4c ise en büyük sayı c’dir.
-    visual: { kind: barChart, caption: 2a = 3b = 4c = 12 alınırsa, unit: değer, bars: [{ label: a, value: 6 }, { label: b, value: 4 }, { label: c, value: 3 }], highlight: [a] }
+    visual:
+      kind: table
+      headers: [Sayı, Değeri]
+      rows: [[a, 6], [b, 4], [c, 3]]
+      highlight: [a]
+      caption: 2a = 3b = 4c = 12 alınırsa

@@ -88,7 +88,11 @@ cards:
     explanation: Toplam sabitken sayılar birbirine yaklaştıkça çarpım büyür. “Farklı” denseydi 6 ve 8 seçilirdi.
     trueStatement: Toplamı 14 olan iki doğal sayının çarpımı en çok 49’dur.
     falseStatement: Toplamı 14 olan iki doğal sayının çarpımı en çok 48’dir.
-    visual: { kind: barChart, unit: çarpım, bars: [{ label: 1 ve 13, value: 13 }, { label: 4 ve 10, value: 40 }, { label: 6 ve 8, value: 48 }, { label: 7 ve 7, value: 49 }], highlight: [7 ve 7] }
+    visual:
+      kind: table
+      headers: [Sayılar, Çarpımları]
+      rows: [[1 ve 13, 13], [4 ve 10, 40], [6 ve 8, 48], [7 ve 7, 49]]
+      highlight: [7 ve 7]
   - id: lkylwjiv
     front: Çarpımları 12 olan iki tam sayının toplamı en az kaçtır?
     back: −13

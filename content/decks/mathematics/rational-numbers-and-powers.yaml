@@ -299,7 +299,11 @@ cards:
     explanation: Pozitif sayıların karelerini karşılaştırmak sıralamayı değiştirmez ve kökleri kaldırır.
     trueStatement: 2√5 sayısı 3√2’den büyüktür.
     falseStatement: 3√2 sayısı 2√5’ten büyüktür.
-    visual: { kind: barChart, unit: karesi, bars: [{ label: '4', value: 16 }, { label: 3√2, value: 18 }, { label: 2√5, value: 20 }], highlight: [2√5] }
+    visual:
+      kind: table
+      headers: [Sayı, Karesi]
+      rows: [[4, 16], [3√2, 18], [2√5, 20]]
+      highlight: [2√5]
   - id: qqjpmgcv
     front: √0,09 + √1,44 işlemi hangi ondalık sayıyı verir?
     back: 1,5

@@ -82,7 +82,9 @@ cards:
     explanation: “En az birinde” olmayan eleman, ikisinin de dışındadır; tümleme birleşimi kesişime çevirir.
     trueStatement: Her A ve B kümesi için (A ∪ B)′ = A′ ∩ B′ olur.
     falseStatement: Her A ve B kümesi için (A ∪ B)′ = A′ ∪ B′ olur.
-    visual: { kind: formula, lines: ['(A ∪ B)′ = A′ ∩ B′', '(A ∩ B)′ = A′ ∪ B′'] }
+    visual:
+      kind: formula
+      lines: ['(A ∩ B)′ = A′ ∪ B′', '(A ∪ B)′ = A′ ∩ B′']
   - id: n2v4qkot
     front: 1’den 30’a kadar olan tam sayıların (30 dâhil) kaçı 2 veya 3 ile bölünür?
     back: '20'
@@ -159,7 +161,11 @@ cards:
     explanation: 1’den 4’e üç adım vardır; değer her adımda ikiye katlanır.
     trueStatement: f(x + 1) = 2 · f(x) ve f(1) = 3 ise f(4) = 24’tür.
     falseStatement: f(x + 1) = 2 · f(x) ve f(1) = 3 ise f(4) = 48’dir.
-    visual: { kind: barChart, unit: değer, bars: [{ label: f(1), value: 3 }, { label: f(2), value: 6 }, { label: f(3), value: 12 }, { label: f(4), value: 24 }], highlight: [f(4)] }
+    visual:
+      kind: table
+      headers: [Terim, Değeri]
+      rows: [[f(1), 3], [f(2), 6], [f(3), 12], [f(4), 24]]
+      highlight: [f(4)]
   - id: lw2wf2cw
     front: 2 elemanlı bir kümeden 3 elemanlı bir kümeye kaç farklı fonksiyon tanımlanır?
     back: '9'

@@ -514,4 +514,7 @@ cards:
     explanation: “-il” eki işi yapanı belirsizleştirir. Fiil “Neyi?” sorusuna da yanıt vermez.
     trueStatement: “Gidilmez” hem edilgen hem geçişsiz bir fiildir.
     falseStatement: “Gidilmez” hem etken hem geçişli bir fiildir.
-    visual: { kind: sentence, parts: [{ text: gid, label: geçişsiz kök }, { text: il, label: edilgenlik eki }, { text: mez }] }
+    visual:
+      kind: sentence
+      parts: [{ text: gid, label: geçişsiz kök }, { text: -il, label: edilgenlik eki }, { text: -mez }]
+      caption: gidilmez

@@ -97,7 +97,11 @@ cards:
     explanation: Kök ile küçültme eki arasında, ikisinde de bulunmayan bir a sesi belirir.
     trueStatement: “Daracık” sözcüğünde ünlü türemesi vardır.
     falseStatement: “Daracık” sözcüğünde ünlü daralması vardır.
-    visual: { kind: sentence, parts: [{ text: dar, label: kök }, { text: a, label: türeyen ünlü }, { text: cık, label: ek }], highlight: [a] }
+    visual:
+      kind: sentence
+      parts: [{ text: dar, label: kök }, { text: -a, label: türeyen ünlü }, { text: -cık, label: ek }]
+      highlight: [-a]
+      caption: daracık
   - id: awis9k11
     front: “Ben” ve “sen” zamirleri yönelme eki aldığında köklerinde hangi ses olayı görülür?
     back: Ünlü değişimi
@@ -146,7 +150,11 @@ cards:
     explanation: “Geliyor” sözcüğünde daralma yoktur ama olumsuzunda “-me” eki “-mi” biçimine girer.
     trueStatement: “Gelmiyor” sözcüğünde olumsuzluk ekinin ünlüsü daralmıştır.
     falseStatement: “Gelmiyor” sözcüğünde fiil kökünün ünlüsü daralmıştır.
-    visual: { kind: sentence, parts: [{ text: gel, label: kök }, { text: mi, label: '-me → -mi' }, { text: yor, label: şimdiki zaman }], highlight: [mi] }
+    visual:
+      kind: sentence
+      parts: [{ text: gel, label: kök }, { text: -mi, label: '-me → -mi' }, { text: -yor, label: şimdiki zaman }]
+      highlight: [-mi]
+      caption: gelmiyor
   - id: u099qkzr
     front: “-yor” eki almadan da, “y” sesinin etkisiyle yazıda daralan iki fiil hangileridir?
     back: Demek ve yemek
@@ -244,7 +252,10 @@ cards:
     explanation: Türkçe olduğu hâlde zamanla değişerek uyumdan çıkmıştır. “Anne” ve “elma” da böyledir.
     trueStatement: “Kardeş” Türkçe olduğu hâlde büyük ünlü uyumuna uymaz.
     falseStatement: “Oduncu” Türkçe olduğu hâlde büyük ünlü uyumuna uymaz.
-    visual: { kind: sentence, parts: [{ text: kar, label: 'a: kalın' }, { text: deş, label: 'e: ince' }] }
+    visual:
+      kind: sentence
+      parts: [{ text: kar, label: 'a: kalın' }, { text: deş, label: 'e: ince' }]
+      caption: kardeş
   - id: birlt53a
     front: “Koşarken” sözcüğünde büyük ünlü uyumunu bozan ek hangisidir?
     back: “-ken”
@@ -272,7 +283,10 @@ cards:
     explanation: İki ünlüsü de kalındır ama düz a’dan sonra yuvarlak u gelmiştir. “Çamur” ve “kavun” da böyledir.
     trueStatement: “Yağmur” büyük ünlü uyumuna uyar, küçük ünlü uyumuna uymaz.
     falseStatement: “Yağmur” küçük ünlü uyumuna uyar, büyük ünlü uyumuna uymaz.
-    visual: { kind: sentence, parts: [{ text: yağ, label: 'a: kalın, düz' }, { text: mur, label: 'u: kalın, yuvarlak' }] }
+    visual:
+      kind: sentence
+      parts: [{ text: yağ, label: 'a: kalın, düz' }, { text: mur, label: 'u: kalın, yuvarlak' }]
+      caption: yağmur
   - id: zr2fpida
     front: Birleşik olmayan Türkçe kökenli sözcüklerde, “-yor” eki dışında yalnızca ilk hecede bulunan iki ünlü hangileridir?
     back: o ve ö
@@ -307,7 +321,11 @@ cards:
     explanation: Beklenen biçim “sapsağlam”dır. “Yapayalnız” ve “güpegündüz” de fazladan bir ünlü alır.
     trueStatement: “Sapasağlam” sözcüğünde pekiştirme sırasında ünlü türemiştir.
     falseStatement: “Masmavi” sözcüğünde pekiştirme sırasında ünlü türemiştir.
-    visual: { kind: sentence, parts: [{ text: sap, label: pekiştirme }, { text: a, label: türeyen ünlü }, { text: sağlam }], highlight: [a] }
+    visual:
+      kind: sentence
+      parts: [{ text: sap, label: pekiştirme }, { text: a, label: türeyen ünlü }, { text: sağlam }]
+      highlight: [a]
+      caption: sapasağlam
   - id: tk62jwep
     front: “Yedişer” ve “beşer” sözcüklerinden hangisindeki “ş” kaynaştırma ünsüzüdür?
     back: Yedişer
@@ -356,7 +374,10 @@ cards:
     explanation: İki ünlü arasındaki ünsüzlerin sonuncusu, sonraki ünlüyle hece kurar. Birleşik sözcükte de böyledir.
     trueStatement: “İlkokul” sözcüğü “il-ko-kul” biçiminde hecelenir.
     falseStatement: “İlkokul” sözcüğü “ilk-o-kul” biçiminde hecelenir.
-    visual: { kind: sentence, parts: [{ text: il, label: 1. hece }, { text: ko, label: 2. hece }, { text: kul, label: 3. hece }] }
+    visual:
+      kind: sentence
+      parts: [{ text: il, label: 1. hece }, { text: ko, label: 2. hece }, { text: kul, label: 3. hece }]
+      caption: ilkokul
   - id: c2wip9jr
     front: “Bekleyen” yerine “bekliyen” yazan kişi, hangi yanlışı yapmış olur?
     back: Söyleyişteki daralmayı yazıya geçirmek

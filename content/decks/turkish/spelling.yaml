@@ -206,7 +206,10 @@ cards:
     explanation: Özel ada gelen yapım eki de ondan sonraki ekler de kesmeyle ayrılmaz.
     trueStatement: “Türkçenin” ve “İzmirliler” kesme işareti olmadan yazılır.
     falseStatement: “Türkçe’nin” ve “İzmir’liler” kesme işaretiyle yazılır.
-    visual: { kind: sentence, parts: [{ text: Türk, label: özel ad }, { text: çe, label: yapım eki }, { text: nin, label: kesmesiz }] }
+    visual:
+      kind: sentence
+      parts: [{ text: Türk, label: özel ad }, { text: -çe, label: yapım eki }, { text: -nin, label: kesmesiz }]
+      caption: Türkçenin
   - id: gx2uejca
     front: “Türk Dil Kurumu” adına yönelme eki getirildiğinde doğru yazım nasıl olur?
     back: Türk Dil Kurumuna
@@ -409,7 +412,10 @@ cards:
     explanation: Gelecek zaman ekinin sonundaki k, ünlüden önce ğ olur. Konuşmadaki biçimler yazıya geçmez.
     trueStatement: “Geleceğim” ve “yapacağız” yazımları doğrudur.
     falseStatement: “Geleceyim” ve “yapıcaz” yazımları doğrudur.
-    visual: { kind: sentence, parts: [{ text: gel }, { text: eceğ, label: '-ecek' }, { text: im, label: kişi eki }] }
+    visual:
+      kind: sentence
+      parts: [{ text: gel }, { text: -eceğ, label: -ecek }, { text: -im, label: kişi eki }]
+      caption: geleceğim
   - id: p6olca9b
     front: “Şuan toplantıdayım.” cümlesinin başındaki söz nasıl yazılmalıdır?
     back: Şu an
@@ -430,4 +436,7 @@ cards:
     explanation: Özel ada gelen çoğul eki de ondan sonra gelen ekler de kesmeyle ayrılmaz.
     trueStatement: “Akşam Ahmetlere gittik.” cümlesinin yazımı doğrudur.
     falseStatement: “Akşam Ahmet’lere gittik.” cümlesinin yazımı doğrudur.
-    visual: { kind: sentence, parts: [{ text: Ahmet, label: özel ad }, { text: ler, label: 'çoğul: kesme yok' }, { text: e, label: kesme yok }] }
+    visual:
+      kind: sentence
+      parts: [{ text: Ahmet, label: özel ad }, { text: -ler, label: 'çoğul: kesme yok' }, { text: -e, label: kesme yok }]
+      caption: Ahmetlere

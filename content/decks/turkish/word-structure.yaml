@@ -59,14 +59,21 @@ cards:
     explanation: “-lük” bir araç, “-çü” bir meslek adı türetir. “-ler” yeni bir kavram oluşturmaz.
     trueStatement: “Gözlükçüler” sözcüğünde iki yapım eki, bir çekim eki vardır.
     falseStatement: “Gözlükçüler” sözcüğünde bir yapım eki, iki çekim eki vardır.
-    visual: { kind: sentence, parts: [{ text: göz, label: kök }, { text: lük, label: yapım eki }, { text: çü, label: yapım eki }, { text: ler, label: çekim eki }] }
+    visual:
+      kind: sentence
+      parts: [{ text: göz, label: kök }, { text: -lük, label: yapım eki }, { text: -çü, label: yapım eki }, { text: -ler, label: çekim eki }]
+      caption: gözlükçüler
   - id: tgg0hbeu
     front: “Balıkçılık” sözcüğünün kökü nedir?
     back: Balık
     explanation: Kök ile sözcük arasında anlam bağı bulunmalıdır. “Bal” anlamlı olsa da bu sözcükle ilgisizdir.
     trueStatement: “Balıkçılık” sözcüğünün kökü “balık”tır.
     falseStatement: “Balıkçılık” sözcüğünün kökü “bal”dır.
-    visual: { kind: sentence, parts: [{ text: balık, label: kök }, { text: çı, label: yapım eki }, { text: lık, label: yapım eki }], highlight: [balık] }
+    visual:
+      kind: sentence
+      parts: [{ text: balık, label: kök }, { text: -çı, label: yapım eki }, { text: -lık, label: yapım eki }]
+      highlight: [balık]
+      caption: balıkçılık
   - id: k5et3bnl
     front: Kökün en az bir yapım eki almasıyla oluşan biçime ne denir?
     back: Gövde
@@ -157,7 +164,11 @@ cards:
     explanation: Adı başka bir ada bağlar. “Senin okulun” sözündeki “-un” ise ikinci kişi iyelik ekidir.
     trueStatement: “Okulun bahçesi” sözündeki “-un” ilgi ekidir.
     falseStatement: “Okulun bahçesi” sözündeki “-un” iyelik ekidir.
-    visual: { kind: sentence, parts: [{ text: okul }, { text: un, label: ilgi eki }, { text: bahçe }, { text: si, label: iyelik eki }], highlight: [un] }
+    visual:
+      kind: sentence
+      parts: [{ text: okul }, { text: -un, label: ilgi eki }, { text: bahçe }, { text: -si, label: iyelik eki }]
+      highlight: [-un]
+      caption: okulun bahçesi
   - id: zxg2zi4p
     front: “Defterimiz” sözcüğündeki iyelik eki hangi kişiyi gösterir?
     back: Birinci çoğul kişi
@@ -178,7 +189,10 @@ cards:
     explanation: İki sözcük kendi anlamlarından uzaklaşıp yeni bir kavramın, bir bitkinin adı olmuştur.
     trueStatement: “Hanımeli” iki sözcüğün kaynaşmasıyla oluşmuş birleşik bir addır.
     falseStatement: “Hanımeli” yalnızca çoğul eki almış basit bir addır.
-    visual: { kind: sentence, parts: [{ text: hanım, label: birinci sözcük }, { text: eli, label: ikinci sözcük }] }
+    visual:
+      kind: sentence
+      parts: [{ text: hanım, label: birinci sözcük }, { text: eli, label: ikinci sözcük }]
+      caption: 'Bitişik yazılır: hanımeli'
   - id: dpl5ixm9
     front: “Biçerdöver” birleşik adı hangi türden sözcüklerin birleşmesiyle oluşmuştur?
     back: İki fiil kökenli sözcüğün
@@ -192,7 +206,10 @@ cards:
     explanation: İlk parça “Nasıl?” sorusunu yanıtlar, ikincisinde iyelik eki yoktur. “Karabiber” de böyledir.
     trueStatement: “Sivrisinek” sıfat tamlaması biçiminde kurulmuş birleşik addır.
     falseStatement: “Sivrisinek” isim tamlaması biçiminde kurulmuş birleşik addır.
-    visual: { kind: sentence, parts: [{ text: sivri, label: sıfat }, { text: sinek, label: isim }] }
+    visual:
+      kind: sentence
+      parts: [{ text: sivri, label: sıfat }, { text: sinek, label: isim }]
+      caption: 'Bitişik yazılır: sivrisinek'
   - id: c37x5sxh
     front: “Soruyu çözemedim.” cümlesinin yüklemi hangi kurallı birleşik fiilin olumsuzudur?
     back: Yeterlik fiilinin
@@ -241,7 +258,11 @@ cards:
     explanation: Kipin eki “-e, -a”dır. Günlük dilde en çok “-eyim” ve “-elim” biçimleriyle görülür.
     trueStatement: “Dinlenelim” fiili istek kipinin birinci çoğul kişisidir.
     falseStatement: “Dinlenelim” fiili şart kipinin birinci çoğul kişisidir.
-    visual: { kind: sentence, parts: [{ text: dinlen, label: gövde }, { text: e, label: istek kipi }, { text: lim, label: kişi eki }], highlight: [e] }
+    visual:
+      kind: sentence
+      parts: [{ text: dinlen, label: gövde }, { text: -e, label: istek kipi }, { text: -lim, label: kişi eki }]
+      highlight: [-e]
+      caption: dinlenelim
   - id: ygddoq4b
     front: Türkçede emir kipinin hangi kişilerde çekimi yoktur?
     back: Birinci tekil ve çoğul kişilerde
@@ -269,7 +290,10 @@ cards:
     explanation: Önce asıl kip söylenir. Ek fiilin “idi” biçimi hikâye, “imiş” rivayet, “ise” şart kurar.
     trueStatement: “Okuyordu” şimdiki zamanın hikâyesiyle çekimlenmiştir.
     falseStatement: “Okuyordu” şimdiki zamanın rivayetiyle çekimlenmiştir.
-    visual: { kind: sentence, parts: [{ text: oku, label: kök }, { text: yor, label: şimdiki zaman }, { text: du, label: hikâye (idi) }] }
+    visual:
+      kind: sentence
+      parts: [{ text: oku, label: kök }, { text: -yor, label: şimdiki zaman }, { text: -du, label: hikâye (idi) }]
+      caption: okuyordu
   - id: vfrwhu55
     front: “Gelecekmiş” fiilindeki iki kip eki birlikte hangi çekimi oluşturur?
     back: Gelecek zamanın rivayeti
@@ -311,7 +335,11 @@ cards:
     explanation: “-daş” aynı şeyi paylaşanları adlandırır. “Yurttaş” ve “sırdaş” da böyle türemiştir.
     trueStatement: “Meslektaş” sözcüğündeki ek ortaklık bildirir.
     falseStatement: “Meslektaş” sözcüğündeki ek yoksunluk bildirir.
-    visual: { kind: sentence, parts: [{ text: meslek, label: kök }, { text: taş, label: ortaklık eki }], highlight: [taş] }
+    visual:
+      kind: sentence
+      parts: [{ text: meslek, label: kök }, { text: -taş, label: ortaklık eki }]
+      highlight: [-taş]
+      caption: meslektaş
   - id: tiw6y2yc
     front: “Tuzluk, zeytinlik, iyilik” sözcüklerinden hangisinde “-lik” eki soyut ad türetmiştir?
     back: İyilik
@@ -325,7 +353,10 @@ cards:
     explanation: Gövdeden türeyen sözcükte en az iki yapım eki bulunur. Ötekiler tek ekle doğrudan kökten türemiştir.
     trueStatement: “Saygılı” iki yapım eki almış, gövdeden türemiş bir sözcüktür.
     falseStatement: “Silgi” iki yapım eki almış, gövdeden türemiş bir sözcüktür.
-    visual: { kind: sentence, parts: [{ text: say, label: kök }, { text: gı, label: 1. yapım eki }, { text: lı, label: 2. yapım eki }] }
+    visual:
+      kind: sentence
+      parts: [{ text: say, label: kök }, { text: -gı, label: 1. yapım eki }, { text: -lı, label: 2. yapım eki }]
+      caption: saygılı
   - id: aodlsdr0
     front: “Başlangıç” sözcüğü tür bakımından nasıl bir kökten gelir?
     back: İsim kökünden (baş)
@@ -339,14 +370,21 @@ cards:
     explanation: Kural olarak önce sözcük türetilir, sonra çekimlenir. Durum eki çoğul ekinin ardından gelir.
     trueStatement: Türkçede yapım ekleri kural olarak çekim eklerinden önce gelir.
     falseStatement: Türkçede yapım ekleri kural olarak çekim eklerinden sonra gelir.
-    visual: { kind: sentence, parts: [{ text: kitap, label: kök }, { text: çı, label: yapım }, { text: lar, label: çoğul }, { text: da, label: durum }] }
+    visual:
+      kind: sentence
+      parts: [{ text: kitap, label: kök }, { text: -çı, label: yapım }, { text: -lar, label: çoğul }, { text: -da, label: durum }]
+      caption: kitapçılarda
   - id: bnvw0ps4
     front: “Çocuklar geldiler.” cümlesinde yüklemdeki “-ler” hangi ektir?
     back: Üçüncü çoğul kişi eki
     explanation: Ada gelen “-lar” varlığın sayısını, çekimli fiile gelen ise eylemi yapanı gösterir.
     trueStatement: “Geldiler” sözcüğündeki “-ler” kişi ekidir.
     falseStatement: “Geldiler” sözcüğündeki “-ler” iyelik ekidir.
-    visual: { kind: sentence, parts: [{ text: Çocuk }, { text: lar, label: çoğul eki }, { text: geldi }, { text: ler., label: kişi eki }], highlight: [ler.] }
+    visual:
+      kind: sentence
+      parts: [{ text: Çocuk }, { text: -lar, label: çoğul eki }, { text: geldi }, { text: -ler., label: kişi eki }]
+      highlight: [-ler.]
+      caption: Çocuklar geldiler.
   - id: u9awfjgl
     front: “Okula trenle gidiyor.” cümlesinde “okula” sözcüğü adın hangi durumundadır?
     back: Yönelme durumu
@@ -360,4 +398,7 @@ cards:
     explanation: İlk “-i” sahibi gösterir, ikincisi sözcüğü nesne yapar. Aralarına “n” sesi girer.
     trueStatement: “Onun evini” sözünde iyelik ekinden sonra belirtme eki gelir.
     falseStatement: “Onun evini” sözünde belirtme ekinden sonra iyelik eki gelir.
-    visual: { kind: sentence, parts: [{ text: ev, label: kök }, { text: i, label: iyelik }, { text: n }, { text: i, label: belirtme }] }
+    visual:
+      kind: sentence
+      parts: [{ text: ev, label: kök }, { text: -i, label: iyelik }, { text: -n }, { text: -i, label: belirtme }]
+      caption: evini
