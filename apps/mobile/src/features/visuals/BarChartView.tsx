@@ -10,10 +10,10 @@ import { radius, spacing } from '@/theme/tokens';
 import { getEntryAccent } from './EntryBox';
 import type { VisualProps } from './types';
 
-/** Cards are Turkish in every interface language, and Turkish puts the percent sign first. */
+/** Cards are Turkish in every interface language, and Turkish puts % and ‰ first: %45 oy. */
 function formatValue(value: number, unit: string): string {
   const number = getFormatters('tr').formatNumber(value);
-  return unit === '%' ? `%${number}` : `${number} ${unit}`;
+  return /^[%‰]/.test(unit) ? `${unit.charAt(0)}${number}${unit.slice(1)}` : `${number} ${unit}`;
 }
 
 export function BarChartView(props: VisualProps<'barChart'>): ReactElement {
@@ -24,7 +24,7 @@ export function BarChartView(props: VisualProps<'barChart'>): ReactElement {
     <Column gap="sm" style={styles.chart}>
       {bars.map(({ label, value }, index) => {
         const accent = getEntryAccent(props, label);
-        const backgroundColor = accent ? colors[accent].text : colors.border;
+        const backgroundColor = colors[props.accent][accent ? 'text' : 'edge'];
         return (
           <View key={index}>
             <Row gap="sm">
