@@ -1,0 +1,14 @@
+import type { ReminderPermission } from '../../src/features/reminder/types';
+
+import type { AppDriver } from './app';
+
+export function getReminderSwitch(app: AppDriver) {
+  return app.page.getByRole('switch', { name: app.t('reminder.daily') });
+}
+
+/** Turns the reminder on in Settings, and answers the system prompt with `promptResult`. */
+export async function turnOnReminder(app: AppDriver, promptResult: ReminderPermission) {
+  await app.page.evaluate((value) => (window.fakes.reminders.promptResult = value), promptResult);
+  await app.openTab('Settings');
+  await getReminderSwitch(app).click();
+}
