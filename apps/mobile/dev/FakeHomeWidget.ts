@@ -1,0 +1,10 @@
+import type { HomeWidget, WidgetSource } from '@/features/widget/types';
+
+/** Keeps the latest source instead of drawing a widget. */
+export class FakeHomeWidget implements HomeWidget {
+  source: WidgetSource | null = null;
+
+  async update(source: WidgetSource): Promise<void> {
+    this.source = source;
+  }
+}
