@@ -4,6 +4,11 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'app.akilda';
 const BACKGROUND_COLOR = '#121C21';
+const WIDGET = {
+  name: 'Countdown',
+  title: 'Akılda',
+  description: 'Sınava kalan süre, serin ve günün sözü',
+};
 
 const config: ExpoConfig = {
   name: 'Akılda',
@@ -20,15 +25,77 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#58CC02' },
+    // Expo's template and libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    // No options: setting one to false would remove expo-audio's iOS background mode.
+    'expo-video',
     'expo-font',
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#478700',
+        enableRemoteNotifications: false,
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widget`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          {
+            name: WIDGET.name,
+            displayName: WIDGET.title,
+            description: WIDGET.description,
+            ios: {
+              supportedFamilies: ['systemMedium', 'systemSmall'],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    // expo-widgets cannot redraw an Android widget while the app is closed.
+    [
+      'react-native-android-widget',
+      {
+        fonts: [
+          require.resolve('@expo-google-fonts/nunito/600SemiBold/Nunito_600SemiBold.ttf'),
+          require.resolve('@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf'),
+        ],
+        widgets: [
+          {
+            name: WIDGET.name,
+            label: WIDGET.title,
+            description: WIDGET.description,
+            minWidth: '250dp',
+            minHeight: '110dp',
+            targetCellWidth: 4,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60 * 1000,
+          },
+        ],
+      },
     ],
   ],
 };
