@@ -5,12 +5,18 @@ import { randomUUID } from 'expo-crypto';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { exposeDevTools } from './devTools';
+import { FakeHomeWidget } from './FakeHomeWidget';
+import { FakeReminders } from './FakeReminders';
 
 /** Returns the services for the browser preview. End-to-end tests set `apiUrl` in localStorage. */
 export function createBrowserServices(): Services {
   const openSqlite = once(openDeviceSqlite);
   exposeDevTools(openSqlite);
+  const fakes = { reminders: new FakeReminders(), homeWidget: new FakeHomeWidget() };
+  // End-to-end tests inspect and control these.
+  Object.assign(window, { fakes });
   return {
+    ...fakes,
     apiUrl: localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`,
     openSqlite,
     generateId: randomUUID,

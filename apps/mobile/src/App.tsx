@@ -8,7 +8,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from '@/components/CrashScreen';
 import { showSaveError, Toast } from '@/components/Toast';
 import { ContentUpdater } from '@/features/content/useContentDownload';
+import { ReminderUpdater } from '@/features/reminder/ReminderUpdater';
 import { usePreferences, useProfile } from '@/features/settings/useSettings';
+import { WidgetUpdater } from '@/features/widget/WidgetUpdater';
 import { useLanguage } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createQueryClient } from '@/runtime/queryClient';
@@ -56,6 +58,8 @@ function AppContent(): ReactElement {
     <ThemeProvider preference={useProfile().theme}>
       <RootNavigator />
       <ContentUpdater />
+      <ReminderUpdater />
+      <WidgetUpdater />
       <Toast />
     </ThemeProvider>
   );

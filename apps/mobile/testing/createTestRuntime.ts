@@ -5,6 +5,9 @@ import { saveContentPage } from '@/features/content/contentStorage';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 
+import { FakeHomeWidget } from '../dev/FakeHomeWidget';
+import { FakeReminders } from '../dev/FakeReminders';
+
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
 
@@ -14,6 +17,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://127.0.0.1:8000',
     openSqlite: async () => connection,
     generateId: randomUUID,
+    reminders: new FakeReminders(),
+    homeWidget: new FakeHomeWidget(),
     DateTimePicker: () => null,
     ...overrides,
   };

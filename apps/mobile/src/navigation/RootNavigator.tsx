@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 import { DeckScreen } from '@/features/decks/DeckScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
+import { ReminderTapHandler } from '@/features/reminder/ReminderTapHandler';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SourcesScreen } from '@/features/settings/SourcesScreen';
 import { usePreferences } from '@/features/settings/useSettings';
@@ -20,7 +21,7 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** The widget and the reminder open `akilda://home`. */
+/** The widget opens `akilda://home`. */
 const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['akilda://'],
   config: { screens: { Tabs: { screens: { Home: 'home' } } } },
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
+      {isOnboardingComplete && <ReminderTapHandler />}
     </NavigationContainer>
   );
 }

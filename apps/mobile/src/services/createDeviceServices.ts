@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { createDeviceHomeWidget } from './deviceHomeWidget';
+import { createDeviceReminders } from './deviceReminders';
 import { openDeviceSqlite } from './deviceSqlite';
 import type { Services } from './types';
 
@@ -9,6 +11,8 @@ export function createDeviceServices(apiUrl: string): Services {
     apiUrl,
     openSqlite: openDeviceSqlite,
     generateId: randomUUID,
+    reminders: createDeviceReminders(),
+    homeWidget: createDeviceHomeWidget(),
     DateTimePicker: DeviceDateTimePicker,
   };
 }

@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { Reminders } from '@/features/reminder/types';
+import type { HomeWidget } from '@/features/widget/types';
+
 export type SqlValue = string | number | null;
 
 export interface SqliteConnection {
@@ -24,5 +27,7 @@ export interface Services {
   openSqlite: () => Promise<SqliteConnection>;
   /** Returns a random UUID. */
   generateId: () => string;
+  reminders: Reminders;
+  homeWidget: HomeWidget;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

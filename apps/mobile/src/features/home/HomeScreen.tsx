@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/ScreenHeader';
 import { MissingContentView } from '@/features/content/DownloadStatus';
 import { PaceNotice } from '@/features/exam-plan/PaceNotice';
 import { usePace } from '@/features/exam-plan/usePace';
+import { QuotePanel } from '@/features/quotes/QuotePanel';
 import { useStudyOverview } from '@/features/scheduling/queries';
 import type { StudyOverview } from '@/features/scheduling/studyOverview';
 import { StreakPill } from '@/features/streak/StreakPill';
@@ -30,6 +31,9 @@ function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
           <PaceNotice pace={pace} />
         </FadeIn>
       )}
+      <FadeIn index={3}>
+        <QuotePanel />
+      </FadeIn>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Level } from '@/api/types';
 import { OptionList } from '@/components/OptionList';
 import { DownloadNotice } from '@/features/content/DownloadStatus';
+import { useRequestReminderPermission } from '@/features/reminder/mutations';
 import { Disclaimer } from '@/features/settings/Disclaimer';
 import { ExamDatePicker } from '@/features/settings/ExamDatePicker';
 import { DEFAULT_PROFILE, DEFAULT_REMINDER_TIME } from '@/features/settings/profile';
@@ -23,6 +24,7 @@ export function OnboardingScreen(): ReactElement {
   const { formatDate } = useFormatters();
   const { settingsStore } = useRuntime();
   const levelOptions = useLevelOptions();
+  const permissionRequest = useRequestReminderPermission();
   const [stepIndex, setStepIndex] = useState(0);
   const [level, setLevel] = useState<Level>(DEFAULT_PROFILE.level);
   const [examDate, setExamDate] = useState<string | null>(null);
@@ -43,6 +45,7 @@ export function OnboardingScreen(): ReactElement {
 
   function answerReminder(isOn: boolean): void {
     setIsReminderOn(isOn);
+    if (isOn) permissionRequest.mutate();
     showNextStep();
   }
 

@@ -7,6 +7,8 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup, ListRow } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { ReminderSettings } from '@/features/reminder/ReminderSettings';
+import { WidgetSettings } from '@/features/widget/WidgetSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
@@ -19,6 +21,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('tabs.Settings')} />}>
       <StudySettings />
+      <ReminderSettings />
       <ListGroup title={t('settings.appearance')}>
         <ChoiceRow
           emoji="artist-palette"
@@ -48,6 +51,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(language) => updatePreferences({ language })}
         />
       </ListGroup>
+      <WidgetSettings />
       <ListGroup title={t('settings.about')}>
         <ListRow
           emoji="scroll"
