@@ -40,8 +40,7 @@ export function IosWidget(content: WidgetContent, environment: Environment): Rea
     ? containerBackground(gradient, 'widget')
     : background(gradient);
   // StandBy and a tinted home screen remove the background, so the system colour must be used.
-  const hasThemeColors =
-    environment.widgetRenderingMode === 'fullColor' && environment.showsContainerBackground;
+  const hasThemeColors = environment.showsContainerBackground;
   const labelFont = font({ size: 14, weight: 'heavy', design: 'rounded' });
   const streakPill = content.streak !== '' && (
     <HStack
