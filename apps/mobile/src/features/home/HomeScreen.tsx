@@ -8,6 +8,7 @@ import { TabHeader } from '@/components/ScreenHeader';
 import { MissingContentView } from '@/features/content/DownloadStatus';
 import { PaceNotice } from '@/features/exam-plan/PaceNotice';
 import { usePace } from '@/features/exam-plan/usePace';
+import { QuotePanel } from '@/features/quotes/QuotePanel';
 import { useStudyOverview } from '@/features/scheduling/queries';
 import type { StudyOverview } from '@/features/scheduling/studyOverview';
 import { StreakPill } from '@/features/streak/StreakPill';
@@ -33,6 +34,9 @@ function HomeContent({ overview }: { overview: StudyOverview }): ReactElement {
       )}
       <FadeIn index={3}>
         <Shortcuts />
+      </FadeIn>
+      <FadeIn index={4}>
+        <QuotePanel />
       </FadeIn>
     </>
   );
