@@ -19,10 +19,18 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // Without it, Android 12 and later may announce the end of a focus phase minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#58CC02' },
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    // No options: setting one to false would remove expo-audio's iOS background mode.
+    'expo-video',
     'expo-font',
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
