@@ -1,3 +1,4 @@
+import { createDeviceAudioPlayer } from '@/services/deviceAudioPlayer';
 import { openDeviceSqlite } from '@/services/deviceSqlite';
 import type { Services } from '@/services/types';
 import { once } from 'es-toolkit/function';
@@ -5,6 +6,8 @@ import { randomUUID } from 'expo-crypto';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { exposeDevTools } from './devTools';
+import { FakeMediaCache } from './FakeMediaCache';
+import { FakePhaseNotifications } from './FakePhaseNotifications';
 
 /** Returns the services for the browser preview. End-to-end tests set `apiUrl` in localStorage. */
 export function createBrowserServices(): Services {
@@ -15,5 +18,8 @@ export function createBrowserServices(): Services {
     openSqlite,
     generateId: randomUUID,
     DateTimePicker: BrowserDateTimePicker,
+    audioPlayer: createDeviceAudioPlayer(),
+    mediaCache: new FakeMediaCache(),
+    phaseNotifications: new FakePhaseNotifications(),
   };
 }

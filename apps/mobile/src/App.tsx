@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashScreen } from '@/components/CrashScreen';
 import { showSaveError, Toast } from '@/components/Toast';
 import { ContentUpdater } from '@/features/content/useContentDownload';
+import { FocusUpdater } from '@/features/focus/FocusUpdater';
 import { usePreferences, useProfile } from '@/features/settings/useSettings';
 import { useLanguage } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -56,6 +57,7 @@ function AppContent(): ReactElement {
     <ThemeProvider preference={useProfile().theme}>
       <RootNavigator />
       <ContentUpdater />
+      <FocusUpdater />
       <Toast />
     </ThemeProvider>
   );

@@ -5,6 +5,10 @@ import { saveContentPage } from '@/features/content/contentStorage';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 
+import { FakeAudioPlayer } from '../dev/FakeAudioPlayer';
+import { FakeMediaCache } from '../dev/FakeMediaCache';
+import { FakePhaseNotifications } from '../dev/FakePhaseNotifications';
+
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
 
@@ -15,6 +19,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     openSqlite: async () => connection,
     generateId: randomUUID,
     DateTimePicker: () => null,
+    audioPlayer: new FakeAudioPlayer(),
+    mediaCache: new FakeMediaCache(),
+    phaseNotifications: new FakePhaseNotifications(),
     ...overrides,
   };
 }

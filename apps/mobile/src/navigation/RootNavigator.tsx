@@ -7,12 +7,16 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ClipsScreen } from '@/features/clips/ClipsScreen';
 import { DeckScreen } from '@/features/decks/DeckScreen';
+import { FocusScreen } from '@/features/focus/FocusScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SourcesScreen } from '@/features/settings/SourcesScreen';
 import { usePreferences } from '@/features/settings/useSettings';
+import { SongListScreen } from '@/features/songs/SongListScreen';
+import { SongPlayerScreen } from '@/features/songs/SongPlayerScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TabNavigator } from './TabNavigator';
@@ -40,9 +44,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Deck" component={DeckScreen} />
             <Stack.Screen name="MockExams" component={MockExamsScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
+            <Stack.Screen name="Focus" component={FocusScreen} />
+            <Stack.Screen name="Songs" component={SongListScreen} />
+            <Stack.Screen name="Clips" component={ClipsScreen} />
             {/* A swipe on a study screen answers a card, so it must not go back. */}
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'slide_from_bottom' }}>
               <Stack.Screen name="Review" component={ReviewScreen} />
+              <Stack.Screen name="SongPlayer" component={SongPlayerScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { DeckListScreen } from '@/features/decks/DeckListScreen';
+import { FocusBar } from '@/features/focus/FocusBar';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { ScoreScreen } from '@/features/score/ScoreScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { MiniPlayer } from '@/features/songs/MiniPlayer';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -13,7 +15,16 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <FocusBar />
+          <MiniPlayer />
+          <TabBar {...props} />
+        </>
+      )}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Decks" component={DeckListScreen} />
       <Tab.Screen name="Score" component={ScoreScreen} />

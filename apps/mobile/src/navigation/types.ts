@@ -17,6 +17,10 @@ export type RootStackParamList = {
   MockExams: undefined;
   Review: ReviewOptions;
   Sources: undefined;
+  Focus: undefined;
+  Songs: undefined;
+  SongPlayer: undefined;
+  Clips: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

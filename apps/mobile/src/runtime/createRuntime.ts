@@ -1,7 +1,10 @@
 import { type ApiClient, createApiClient } from '@/api/client';
 import { type Database, openDatabase, type QueryRunner } from '@/database/database';
 import { defineStoredValue } from '@/database/storedValue';
+import { createDownloadStore, type DownloadStore } from '@/features/media/downloadStore';
+import { createPlaybackStore, type PlaybackStore } from '@/features/media/playbackStore';
 import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
+import { createSongQueueStore, type SongQueueStore } from '@/features/songs/songQueueStore';
 import type { Services } from '@/services/types';
 
 /** The objects that live as long as the app does. */
@@ -10,6 +13,9 @@ export interface Runtime {
   database: Database;
   api: ApiClient;
   settingsStore: SettingsStore;
+  downloadStore: DownloadStore;
+  playbackStore: PlaybackStore;
+  songQueueStore: SongQueueStore;
   deviceId: string;
 }
 
@@ -25,11 +31,16 @@ async function ensureDeviceId(tx: QueryRunner, generateId: () => string): Promis
 
 export async function createRuntime(services: Services): Promise<Runtime> {
   const database = await openDatabase(await services.openSqlite());
+  const downloadStore = createDownloadStore(services);
+  const playbackStore = createPlaybackStore(services, downloadStore);
   return {
     services,
     database,
     api: createApiClient(services.apiUrl),
     settingsStore: await createSettingsStore(database),
+    downloadStore,
+    playbackStore,
+    songQueueStore: createSongQueueStore(playbackStore),
     deviceId: await database.write((tx) => ensureDeviceId(tx, services.generateId)),
   };
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createDeviceAudioPlayer } from './deviceAudioPlayer';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceMediaCache } from './deviceMediaCache';
+import { devicePhaseNotifications } from './devicePhaseNotifications';
 import { openDeviceSqlite } from './deviceSqlite';
 import type { Services } from './types';
 
@@ -10,5 +13,8 @@ export function createDeviceServices(apiUrl: string): Services {
     openSqlite: openDeviceSqlite,
     generateId: randomUUID,
     DateTimePicker: DeviceDateTimePicker,
+    audioPlayer: createDeviceAudioPlayer(),
+    mediaCache: deviceMediaCache,
+    phaseNotifications: devicePhaseNotifications,
   };
 }

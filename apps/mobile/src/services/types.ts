@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { AudioPlayer, MediaCache, PhaseNotifications } from './mediaServices';
+
 export type SqlValue = string | number | null;
 
 export interface SqliteConnection {
@@ -25,4 +27,7 @@ export interface Services {
   /** Returns a random UUID. */
   generateId: () => string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  audioPlayer: AudioPlayer;
+  mediaCache: MediaCache;
+  phaseNotifications: PhaseNotifications;
 }

@@ -7,6 +7,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup, ListRow } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { DownloadSettings } from '@/features/media/DownloadSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(language) => updatePreferences({ language })}
         />
       </ListGroup>
+      <DownloadSettings />
       <ListGroup title={t('settings.about')}>
         <ListRow
           emoji="scroll"
