@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // Without it, Android 12 and later may announce the end of a focus phase minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#58CC02' },
     // Expo's template and libraries declare these for features that the app does not use.
     blockedPermissions: [

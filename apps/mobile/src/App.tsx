@@ -9,6 +9,7 @@ import { CrashScreen } from '@/components/CrashScreen';
 import { showSaveError, Toast } from '@/components/Toast';
 import { ContentUpdater } from '@/features/content/useContentDownload';
 import { ReminderUpdater } from '@/features/reminder/ReminderUpdater';
+import { FocusUpdater } from '@/features/focus/FocusUpdater';
 import { usePreferences, useProfile } from '@/features/settings/useSettings';
 import { WidgetUpdater } from '@/features/widget/WidgetUpdater';
 import { useLanguage } from '@/i18n/i18n';
@@ -60,6 +61,7 @@ function AppContent(): ReactElement {
       <ContentUpdater />
       <ReminderUpdater />
       <WidgetUpdater />
+      <FocusUpdater />
       <Toast />
     </ThemeProvider>
   );

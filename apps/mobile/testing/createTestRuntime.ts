@@ -7,6 +7,9 @@ import type { Services } from '@/services/types';
 
 import { FakeHomeWidget } from '../dev/FakeHomeWidget';
 import { FakeReminders } from '../dev/FakeReminders';
+import { FakeAudioPlayer } from '../dev/FakeAudioPlayer';
+import { FakeMediaCache } from '../dev/FakeMediaCache';
+import { FakePhaseNotifications } from '../dev/FakePhaseNotifications';
 
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
@@ -20,6 +23,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     reminders: new FakeReminders(),
     homeWidget: new FakeHomeWidget(),
     DateTimePicker: () => null,
+    audioPlayer: new FakeAudioPlayer(),
+    mediaCache: new FakeMediaCache(),
+    phaseNotifications: new FakePhaseNotifications(),
     ...overrides,
   };
 }

@@ -11,12 +11,17 @@ import { BadgesScreen } from '@/features/badges/BadgesScreen';
 import { DeckScreen } from '@/features/decks/DeckScreen';
 import { GameScreen } from '@/features/games/GameScreen';
 import { GamesScreen } from '@/features/games/GamesScreen';
+import { ClipsScreen } from '@/features/clips/ClipsScreen';
+import { DeckScreen } from '@/features/decks/DeckScreen';
+import { FocusScreen } from '@/features/focus/FocusScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ReminderTapHandler } from '@/features/reminder/ReminderTapHandler';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SourcesScreen } from '@/features/settings/SourcesScreen';
 import { usePreferences } from '@/features/settings/useSettings';
+import { SongListScreen } from '@/features/songs/SongListScreen';
+import { SongPlayerScreen } from '@/features/songs/SongPlayerScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { TabNavigator } from './TabNavigator';
@@ -46,10 +51,14 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Games" component={GamesScreen} />
             <Stack.Screen name="Badges" component={BadgesScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
+            <Stack.Screen name="Focus" component={FocusScreen} />
+            <Stack.Screen name="Songs" component={SongListScreen} />
+            <Stack.Screen name="Clips" component={ClipsScreen} />
             {/* A swipe on a study screen answers a card, so it must not go back. */}
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'slide_from_bottom' }}>
               <Stack.Screen name="Review" component={ReviewScreen} />
               <Stack.Screen name="Game" component={GameScreen} />
+              <Stack.Screen name="SongPlayer" component={SongPlayerScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -22,6 +22,10 @@ export type RootStackParamList = {
   Game: GameOptions;
   Badges: undefined;
   Sources: undefined;
+  Focus: undefined;
+  Songs: undefined;
+  SongPlayer: undefined;
+  Clips: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

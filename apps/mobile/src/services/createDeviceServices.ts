@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createDeviceAudioPlayer } from './deviceAudioPlayer';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { createDeviceHomeWidget } from './deviceHomeWidget';
 import { createDeviceReminders } from './deviceReminders';
+import { deviceMediaCache } from './deviceMediaCache';
+import { devicePhaseNotifications } from './devicePhaseNotifications';
 import { openDeviceSqlite } from './deviceSqlite';
 import type { Services } from './types';
 
@@ -14,5 +17,8 @@ export function createDeviceServices(apiUrl: string): Services {
     reminders: createDeviceReminders(),
     homeWidget: createDeviceHomeWidget(),
     DateTimePicker: DeviceDateTimePicker,
+    audioPlayer: createDeviceAudioPlayer(),
+    mediaCache: deviceMediaCache,
+    phaseNotifications: devicePhaseNotifications,
   };
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
 import { ReminderSettings } from '@/features/reminder/ReminderSettings';
 import { WidgetSettings } from '@/features/widget/WidgetSettings';
+import { DownloadSettings } from '@/features/media/DownloadSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <WidgetSettings />
+      <DownloadSettings />
       <ListGroup title={t('settings.about')}>
         <ListRow
           emoji="scroll"
