@@ -49,6 +49,8 @@ class SignInRequest(ApiModel):
 
 class SignInResponse(ApiModel):
     token: str
+    # Tells the phone whether an unknown `profile.id` may be the result of a restore.
+    epoch: UUID
     profile: Profile
 
 

@@ -16,6 +16,7 @@ from akilda.accounts.tokens import TokenClaims, encode_token
 from akilda.database import Database
 from akilda.errors import UnauthorizedError
 from akilda.notifications import Notification, publish_notification
+from akilda.server_state import get_server_state
 
 logger = logging.getLogger(__name__)
 
@@ -60,8 +61,9 @@ def sign_in(
         ).one()
         auth_session = AuthSessionRow(id=uuid4(), account_id=account.id, expires_at=expires_at)
         session.add(auth_session)
+        epoch = get_server_state(session).epoch
     token = encode_token(TokenClaims(account.id, auth_session.id), expires_at, secret)
-    return SignInResponse(token=token, profile=Profile.model_validate(account))
+    return SignInResponse(token=token, epoch=epoch, profile=Profile.model_validate(account))
 
 
 def refresh_token(database: Database, claims: TokenClaims, secret: SecretStr) -> RefreshResponse:

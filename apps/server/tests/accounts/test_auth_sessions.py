@@ -40,6 +40,11 @@ def test_sign_in_returns_the_stored_profile(client, device):
     assert Device(client, "ayse").profile == device.profile
 
 
+def test_sign_in_returns_the_epoch_of_sync(client, device):
+    response = client.post("/auth/google", json={"idToken": "subject:ayse"})
+    assert response.json()["epoch"] == device.sync_page()["epoch"]
+
+
 def test_concurrent_first_sign_ins_share_one_account(client):
     with ThreadPoolExecutor() as executor:
         devices = list(executor.map(Device, [client] * 8, ["ayse"] * 8))
