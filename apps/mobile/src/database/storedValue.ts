@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 
 import type { QueryRunner } from './database';
 import { storedValues } from './schema/storedValues';
@@ -24,4 +24,15 @@ export function defineStoredValue<Value>(key: string, defaultValue: Value): Stor
         .onConflictDoUpdate({ target: storedValues.key, set: { value } });
     },
   };
+}
+
+const PROGRESS_KEY_PREFIX = 'progress:';
+
+/** Declares a stored value that belongs to the candidate, and is deleted with their progress. */
+export function defineProgressValue<Value>(key: string, defaultValue: Value): StoredValue<Value> {
+  return defineStoredValue(`${PROGRESS_KEY_PREFIX}${key}`, defaultValue);
+}
+
+export async function deleteProgressValues(tx: QueryRunner): Promise<void> {
+  await tx.delete(storedValues).where(like(storedValues.key, `${PROGRESS_KEY_PREFIX}%`));
 }

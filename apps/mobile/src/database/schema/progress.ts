@@ -82,3 +82,4 @@ export type ReviewLog = typeof reviewLogs.$inferSelect;
 export type Rating = ReviewLog['rating'];
 export type CardState = typeof cardStates.$inferSelect;
 export type StudySession = typeof studySessions.$inferSelect;
+export type SyncStatus = ReviewLog['syncStatus'];
