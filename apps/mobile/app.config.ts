@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   plugins: [
     '@react-native-community/datetimepicker',
     'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
     [

@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL, DATABASE_URL } from './support/addresses';
+import { SERVER_SETTINGS } from './support/serverSettings';
 
 export default defineConfig({
   outputDir: 'test-results',
@@ -29,7 +30,7 @@ export default defineConfig({
     {
       command: `poetry run python -m dev serve --reset --port ${API_PORT}`,
       cwd: '../../server',
-      env: { DATABASE_URL, LOG_LEVEL: 'WARNING' },
+      env: { DATABASE_URL, ...SERVER_SETTINGS },
       url: `${API_URL}/health`,
       timeout: 180_000,
     },

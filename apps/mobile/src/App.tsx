@@ -9,6 +9,7 @@ import { CrashScreen } from '@/components/CrashScreen';
 import { showSaveError, Toast } from '@/components/Toast';
 import { ContentUpdater } from '@/features/content/useContentDownload';
 import { usePreferences, useProfile } from '@/features/settings/useSettings';
+import { SyncTriggers } from '@/features/sync/SyncTriggers';
 import { useLanguage } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createQueryClient } from '@/runtime/queryClient';
@@ -56,6 +57,7 @@ function AppContent(): ReactElement {
     <ThemeProvider preference={useProfile().theme}>
       <RootNavigator />
       <ContentUpdater />
+      <SyncTriggers />
       <Toast />
     </ThemeProvider>
   );

@@ -5,6 +5,9 @@ import { saveContentPage } from '@/features/content/contentStorage';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 
+import { createFakeGoogleSignIn } from '../dev/fakeGoogleSignIn';
+import { createFakeTokenStore } from '../dev/fakeTokenStore';
+
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
 
@@ -12,6 +15,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   const connection = openNodeSqlite();
   return {
     apiUrl: 'http://127.0.0.1:8000',
+    googleSignIn: createFakeGoogleSignIn(),
+    tokenStore: createFakeTokenStore(),
     openSqlite: async () => connection,
     generateId: randomUUID,
     DateTimePicker: () => null,

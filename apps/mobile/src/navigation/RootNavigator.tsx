@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { SignInScreen } from '@/features/account/SignInScreen';
 import { DeckScreen } from '@/features/decks/DeckScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Deck" component={DeckScreen} />
             <Stack.Screen name="MockExams" component={MockExamsScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             {/* A swipe on a study screen answers a card, so it must not go back. */}
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'slide_from_bottom' }}>

@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Deck: { deckId: string };
   MockExams: undefined;
   Review: ReviewOptions;
+  SignIn: undefined;
   Sources: undefined;
 };
 

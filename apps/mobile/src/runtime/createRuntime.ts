@@ -1,7 +1,10 @@
 import { type ApiClient, createApiClient } from '@/api/client';
 import { type Database, openDatabase, type QueryRunner } from '@/database/database';
 import { defineStoredValue } from '@/database/storedValue';
+import { type AccountStore, createAccountStore } from '@/features/account/accountStore';
 import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
+import { syncAccount } from '@/features/sync/syncAccount';
+import { createSyncScheduler, type SyncScheduler } from '@/features/sync/syncScheduler';
 import type { Services } from '@/services/types';
 
 /** The objects that live as long as the app does. */
@@ -10,6 +13,8 @@ export interface Runtime {
   database: Database;
   api: ApiClient;
   settingsStore: SettingsStore;
+  accountStore: AccountStore;
+  syncScheduler: SyncScheduler;
   deviceId: string;
 }
 
@@ -25,11 +30,18 @@ async function ensureDeviceId(tx: QueryRunner, generateId: () => string): Promis
 
 export async function createRuntime(services: Services): Promise<Runtime> {
   const database = await openDatabase(await services.openSqlite());
+  const api = createApiClient(services.apiUrl);
+  const settingsStore = await createSettingsStore(database);
+  const accountStore = await createAccountStore({ api, database, services, settingsStore });
   return {
     services,
     database,
-    api: createApiClient(services.apiUrl),
-    settingsStore: await createSettingsStore(database),
+    api,
+    settingsStore,
+    accountStore,
+    syncScheduler: createSyncScheduler((isPaused) =>
+      syncAccount({ api, database, accountStore, settingsStore }, isPaused),
+    ),
     deviceId: await database.write((tx) => ensureDeviceId(tx, services.generateId)),
   };
 }

@@ -18,9 +18,33 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+/** Keeps the session token in the platform's secure storage. */
+export interface TokenStore {
+  loadToken(): Promise<string | null>;
+  saveToken(value: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface GoogleIdentity {
+  idToken: string;
+  email: string;
+}
+
+export type GoogleSignInFailure = 'cancelled' | 'refused' | 'offline';
+
+export type GoogleSignInResult =
+  { status: 'success'; identity: GoogleIdentity } | { status: GoogleSignInFailure };
+
+export interface GoogleSignIn {
+  /** Lets the candidate choose a Google account. */
+  requestIdentity(): Promise<GoogleSignInResult>;
+}
+
 /** What the app needs from its platform. Each entry point hands in its own implementations. */
 export interface Services {
   apiUrl: string;
+  googleSignIn: GoogleSignIn;
+  tokenStore: TokenStore;
   openSqlite: () => Promise<SqliteConnection>;
   /** Returns a random UUID. */
   generateId: () => string;

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { ErrorView, LoadingView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { StudyHeader } from '@/components/ScreenHeader';
+import { useSyncPause } from '@/features/sync/useSyncPause';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAndroidBack } from '@/utils/useAndroidBack';
 
@@ -16,6 +17,7 @@ import { WaitingStep } from './WaitingStep';
 export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const session = useReviewSession(route.params);
+  useSyncPause();
   const { step, answers } = session;
   const hasSummaryAhead = answers.length > 0 && step.kind !== 'finished';
   const closeReview = hasSummaryAhead ? session.finishReview : navigation.goBack;

@@ -7,6 +7,7 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup, ListRow } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { AccountActions, AccountPanel } from '@/features/account/AccountSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   const updatePreferences = useUpdatePreferences();
   return (
     <Screen header={<TabHeader title={t('tabs.Settings')} />}>
+      <AccountPanel />
       <StudySettings />
       <ListGroup title={t('settings.appearance')}>
         <ChoiceRow
@@ -48,6 +50,7 @@ export function SettingsScreen(): ReactElement {
           onChange={(language) => updatePreferences({ language })}
         />
       </ListGroup>
+      <AccountActions />
       <ListGroup title={t('settings.about')}>
         <ListRow
           emoji="scroll"

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { common } from './common';
 export { content } from './content';
 export { decks } from './decks';
@@ -12,5 +13,6 @@ export { score } from './score';
 export { settings } from './settings';
 export { sources } from './sources';
 export { streak } from './streak';
+export { sync } from './sync';
 export { tabs } from './tabs';
 export { visuals } from './visuals';
