@@ -1,5 +1,5 @@
 import type { Level } from '@/api/types';
-import { defineStoredValue } from '@/database/storedValue';
+import { defineProgressValue } from '@/database/storedValue';
 
 import type { TestInput } from './netInput';
 
@@ -16,7 +16,7 @@ export interface CalculatorInput {
 
 const EMPTY_TEST_INPUT: TestInput = { net: '', correct: '', wrong: '' };
 
-export const storedCalculatorInput = defineStoredValue<CalculatorInput>('calculatorInput', {
+export const storedCalculatorInput = defineProgressValue<CalculatorInput>('calculatorInput', {
   level: null,
   usesAnswerCounts: false,
   aptitude: EMPTY_TEST_INPUT,
