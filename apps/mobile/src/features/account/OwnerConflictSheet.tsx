@@ -7,21 +7,27 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 
-import type { OwnerConflict } from './ownership';
+import type { SignIn } from './ownership';
+import { useOwnerConflict } from './queries';
 import { useAccount } from './useAccount';
 
 interface OwnerConflictSheetProps {
-  conflict: OwnerConflict;
+  signIn: SignIn;
   onClose: () => void;
 }
 
 /** Asks what happens to the phone's progress before another account takes it over. */
-export function OwnerConflictSheet({ conflict, onClose }: OwnerConflictSheetProps): ReactElement {
+export function OwnerConflictSheet({
+  signIn,
+  onClose,
+}: OwnerConflictSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { kind, ownerEmail, unsyncedCount } = conflict;
+  const conflict = useOwnerConflict(signIn).data;
   const { mutate: resolveConflict, isPending } = useMutation({
     mutationFn: useAccount().resolveConflict,
   });
+  if (!conflict) return null;
+  const { kind, ownerEmail, unsyncedCount } = conflict;
   return (
     <BottomSheet title={t(`account.${kind}Title`)} onClose={onClose}>
       <AppText tone="secondary">{t(`account.${kind}Message`, { email: ownerEmail })}</AppText>

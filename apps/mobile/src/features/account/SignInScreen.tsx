@@ -62,7 +62,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         {t('account.privacy')}
       </AppText>
       {attempt?.status === 'conflict' && (
-        <OwnerConflictSheet conflict={attempt.conflict} onClose={dismissAttempt} />
+        <OwnerConflictSheet signIn={attempt.signIn} onClose={dismissAttempt} />
       )}
     </Screen>
   );

@@ -13,7 +13,6 @@ import {
   deleteLocalProgress,
   findOwnerConflict,
   type Owner,
-  type OwnerConflict,
   type SignIn,
   storedOwner,
 } from './ownership';
@@ -24,7 +23,8 @@ export type SignInAttempt =
   | { status: GoogleSignInFailure }
   /** Google answered and the API did not, so the attempt can be repeated without the candidate. */
   | { status: 'deferred'; identity: GoogleIdentity }
-  | { status: 'conflict'; signIn: SignIn; conflict: OwnerConflict };
+  /** The local progress has another owner; `findOwnerConflict` gives the details. */
+  | { status: 'conflict'; signIn: SignIn };
 
 export interface AccountState {
   owner: Owner | null;
@@ -94,7 +94,7 @@ export async function createAccountStore({
       if (get().attempt !== attemptAtStart) return;
       if ('status' in result) return set({ attempt: result });
       const conflict = await database.read((db) => findOwnerConflict(db, result));
-      if (conflict) set({ attempt: { status: 'conflict', signIn: result, conflict } });
+      if (conflict) set({ attempt: { status: 'conflict', signIn: result } });
       else await completeSignIn(result, false);
     }
 
@@ -119,10 +119,9 @@ export async function createAccountStore({
       async resolveConflict(choice) {
         const { attempt } = get();
         if (attempt?.status !== 'conflict') return;
-        if (choice === 'keep' && attempt.conflict.kind !== 'lostInRestore') {
-          throw new Error(
-            `Progress cannot be kept in a conflict of kind ${attempt.conflict.kind}.`,
-          );
+        const conflict = await database.read((db) => findOwnerConflict(db, attempt.signIn));
+        if (choice === 'keep' && conflict?.kind !== 'lostInRestore') {
+          throw new Error(`Progress cannot be kept in a conflict of kind ${conflict?.kind}.`);
         }
         await completeSignIn(attempt.signIn, choice === 'discard');
       },

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition, union } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
@@ -24,6 +24,9 @@ export const storedRejectedProfileValues = defineProgressValue<Partial<Profile>>
   'rejectedProfileValues',
   {},
 );
+
+/** The last value of each field that the server acknowledged from this device. */
+const storedUploadedValues = defineProgressValue<Partial<Profile>>('uploadedProfileValues', {});
 
 export async function loadProfileChanges(
   db: QueryRunner,
@@ -71,6 +74,23 @@ export async function storePulledProfile(
       !changedFields.includes(field) && (pulled[field] !== null || NULLABLE_FIELDS.includes(field)),
   );
   await saveMergedProfile(tx, pulled, pulledFields, changedFields);
+  await storedUploadedValues.save(tx, { ...(await storedUploadedValues.load(tx)), ...sentChanges });
+}
+
+/**
+ * Queues again the fields whose current value came from this device. Queueing the others would
+ * let a stale device overwrite the changes that another one is restoring.
+ */
+export async function requeueOwnProfileFields(tx: QueryRunner): Promise<void> {
+  const profile = await storedProfile.load(tx);
+  const uploadedValues = await storedUploadedValues.load(tx);
+  const ownFields = PROFILE_FIELDS.filter((field) =>
+    isEqual(profile[field], uploadedValues[field]),
+  );
+  await storedChangedProfileFields.save(
+    tx,
+    union(await storedChangedProfileFields.load(tx), ownFields),
+  );
 }
 
 /** At the first sign-in, the account's settings win and the local ones fill its null fields. */

@@ -3,13 +3,14 @@ import { pick } from 'es-toolkit/object';
 import type { ApiSchemas } from '@/api/types';
 import type { QueryRunner } from '@/database/database';
 import { defineProgressValue } from '@/database/storedValue';
-import { type Profile, storedChangedProfileFields } from '@/features/settings/profile';
+import type { Profile } from '@/features/settings/profile';
 
 import { enqueueCardReplays } from './cardReplay';
 import {
   loadProfileChanges,
   PROFILE_FIELDS,
   rejectProfileChanges,
+  requeueOwnProfileFields,
   storedRejectedProfileValues,
   storePulledProfile,
 } from './profileSync';
@@ -115,6 +116,6 @@ export async function resetSync(tx: QueryRunner, epoch: string): Promise<void> {
   for (const { table } of SYNCED_LISTS) {
     await setSyncStatus(tx, table, 'sent', hasSyncStatus(table, ['synced']));
   }
-  await storedChangedProfileFields.save(tx, PROFILE_FIELDS);
+  await requeueOwnProfileFields(tx);
   await storedSyncCursor.save(tx, { epoch, cursor: 0 });
 }
