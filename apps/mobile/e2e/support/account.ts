@@ -18,6 +18,8 @@ export async function continueWithGoogle(app: AppDriver, subject: string) {
 }
 
 export async function waitUntilSynced(app: AppDriver) {
+  const unsyncedLogsSql = "select id from review_logs where syncStatus != 'synced'";
+  await expect.poll(() => app.executeSql(unsyncedLogsSql)).toEqual([]);
   await app.openTab('Settings');
   await expect(app.getText('sync.lastSync', { time: app.t('sync.justNow') })).toBeVisible();
   await expect(app.getText('sync.nothingPending')).toBeVisible();

@@ -11,6 +11,7 @@ import {
   userBadges,
 } from '@/database/schema/progress';
 import { upsertRows } from '@/database/upsertRows';
+import { findOwnerConflict } from '@/features/account/ownership';
 import { saveRating } from '@/features/review/mutations';
 import type { Profile } from '@/features/settings/profile';
 import { saveStudySession } from '@/features/study-time/studySessions';
@@ -155,6 +156,12 @@ export class Device {
 
   updateProfile(changes: Partial<Profile>) {
     return this.runtime.settingsStore.getState().updateProfile(changes);
+  }
+
+  async loadOwnerConflict() {
+    const { attempt } = this.account;
+    if (attempt?.status !== 'conflict') return null;
+    return this.runtime.database.read((db) => findOwnerConflict(db, attempt.signIn));
   }
 
   loadSummary() {

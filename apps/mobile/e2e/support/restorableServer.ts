@@ -1,8 +1,9 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
+import { promisify } from 'node:util';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { API_PORT, DATABASE_URL } from './addresses';
 import { SERVER_SETTINGS } from './serverSettings';
@@ -12,6 +13,7 @@ const STARTUP_TIMEOUT_MS = 100_000;
 
 export const RESTORABLE_API_URL = `http://127.0.0.1:${PORT}`;
 
+const runCommand = promisify(execFile);
 const databaseUrl = `${DATABASE_URL}_restorable`;
 const options = {
   cwd: resolve(__dirname, '../../../server'),
@@ -35,10 +37,11 @@ export async function startRestorableServer() {
 }
 
 /** Dumps the database, and returns a function that restores the dump. */
-export function createBackup() {
-  const dump = execFileSync('pg_dump', ['--format=custom', databaseUrl], { maxBuffer: Infinity });
-  return function restoreBackup() {
-    execFileSync('pg_restore', ['--clean', `--dbname=${databaseUrl}`], { input: dump });
-    execFileSync('poetry', ['run', 'python', '-m', 'akilda', 'renew-epoch'], options);
+export async function createBackup() {
+  const dumpPath = test.info().outputPath('akilda.dump');
+  await runCommand('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]);
+  return async function restoreBackup() {
+    await runCommand('pg_restore', ['--clean', `--dbname=${databaseUrl}`, dumpPath]);
+    await runCommand('poetry', ['run', 'python', '-m', 'akilda', 'renew-epoch'], options);
   };
 }

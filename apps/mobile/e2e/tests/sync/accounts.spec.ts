@@ -104,8 +104,10 @@ test.describe('when another person signs in', () => {
   test('the unsynced records are counted and nothing is dropped yet', async () => {
     const device = await createConflict();
 
-    const conflict = { kind: 'otherPerson', unsyncedCount: 2 };
-    expect(device.account).toMatchObject({ session: null, attempt: { conflict } });
+    expect(await device.loadOwnerConflict()).toMatchObject({
+      kind: 'otherPerson',
+      unsyncedCount: 2,
+    });
     expect(await device.countLogs()).toBe(3);
   });
 
@@ -193,7 +195,7 @@ test.describe('deleting the account', () => {
 
     await b.signIn();
 
-    expect(b.account).toMatchObject({ session: null, attempt: { conflict: { kind: 'deleted' } } });
+    expect(await b.loadOwnerConflict()).toMatchObject({ kind: 'deleted' });
   });
 
   test('fails offline and changes nothing', async () => {

@@ -20,11 +20,11 @@ test.afterAll(() => stopServer());
 
 /** Returns a signed-out device whose account, with 5 synced logs, is missing from the server. */
 async function loseAccountInRestore() {
-  const restoreBackup = createBackup();
+  const restoreBackup = await createBackup();
   const device = await Device.createSignedIn(randomUUID(), RESTORABLE_API_URL);
   await device.rateCards(buildCardIds(5));
   await device.sync();
-  restoreBackup();
+  await restoreBackup();
   await device.sync();
   return device;
 }
@@ -34,12 +34,12 @@ test('a restored server gets back the logs and settings made since its backup', 
   const b = await a.addDevice();
   await a.rateCards(buildCardIds(3, 'yesterday'));
   await syncInOrder(a, b);
-  const restoreBackup = createBackup();
+  const restoreBackup = await createBackup();
   await a.rateCards(buildCardIds(4, 'today'));
   await a.updateProfile({ examDate: '2027-07-18' });
   await a.sync();
 
-  restoreBackup();
+  await restoreBackup();
   await syncInOrder(a, b);
 
   expect([await a.countServerLogs(), await b.countLogs()]).toEqual([7, 7]);
@@ -49,7 +49,7 @@ test('a restored server gets back the logs and settings made since its backup', 
 test('the progress of an account that the backup lacks can move to its new id', async () => {
   const device = await loseAccountInRestore();
   await device.signIn();
-  expect(device.account.attempt).toMatchObject({ conflict: { kind: 'lostInRestore' } });
+  expect(await device.loadOwnerConflict()).toMatchObject({ kind: 'lostInRestore' });
 
   await device.account.resolveConflict('keep');
   await device.sync();
@@ -62,7 +62,5 @@ test('after a restore, the warning to another person counts synced records too',
 
   await device.signIn(randomUUID());
 
-  expect(device.account.attempt).toMatchObject({
-    conflict: { kind: 'otherPerson', unsyncedCount: 5 },
-  });
+  expect(await device.loadOwnerConflict()).toMatchObject({ kind: 'otherPerson', unsyncedCount: 5 });
 });
