@@ -36,7 +36,7 @@ export function SyncPanel({ email }: { email: string }): ReactElement {
   return (
     <Panel>
       <Row gap="md">
-        <EmojiTile name="bust-in-silhouette" accent="blue" size={52} />
+        <EmojiTile name="elephant" accent="blue" size={52} />
         <Column isFlexible>
           <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
             {email}

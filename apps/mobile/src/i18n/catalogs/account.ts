@@ -2,9 +2,9 @@ import { defineCatalog } from '../defineCatalog';
 
 export const account = defineCatalog({
   tr: {
-    benefitBackup: 'Tekrarların, serin ve rozetlerin yedeklenir',
-    benefitDevices: 'Her cihazda kaldığın yerden devam edersin',
-    benefitMerge: 'Misafirken çalıştıkların hesabına eklenir',
+    benefitBackup: 'Bütün çalışman yedeklenir',
+    benefitDevices: 'Her cihazda devam edersin',
+    benefitMerge: 'Şimdiki ilerlemen korunur',
     cancelled: 'Giriş yarıda kaldı. İstediğin zaman yeniden deneyebilirsin.',
     continueWithGoogle: 'Google ile devam et',
     deferred: 'Sunucuya ulaşılamadı. Sen çalışmaya devam et; girişi yeniden deneyeceğiz.',

@@ -11,7 +11,7 @@ export const sync = defineCatalog({
     nothingPending: 'Bekleyen kayıt yok',
     pending: '{{count}} kayıt bekliyor',
     rejected:
-      'Sunucu {{count}} kaydı geçersiz buldu. Bunlar telefonunda duruyor; diğerleri eşitleniyor.',
+      'Sunucunun geçersiz bulduğu {{count}} kayıt yalnızca bu telefonda duruyor. Diğerleri eşitleniyor.',
     syncNow: 'Şimdi eşitle',
   },
   en: {
