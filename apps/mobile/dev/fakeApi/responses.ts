@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/api/types';
-import { buildContentPage, buildDeckContent } from '@testing/factories';
 
+import { buildContentPage, buildDeckContent } from '../../testing/factories';
 
 const EPOCH = '00000000-0000-4000-8000-000000000001';
 const TOKEN = 'fake-session-token';
