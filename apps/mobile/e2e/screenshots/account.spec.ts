@@ -42,7 +42,7 @@ test('sign-in, sync and deletion', async ({ app, page }) => {
   await captureScreen(app, 'account-delete');
   await app.tap('common.cancel');
   await confirmAction(app, 'account.signOut');
-  await app.getButton('account.signIn').scrollIntoViewIfNeeded();
+  await app.getText('account.signedOutTitle').scrollIntoViewIfNeeded();
   await captureScreen(app, 'account-signed-out');
   await app.tap('account.erase');
   await captureScreen(app, 'account-erase');
