@@ -60,6 +60,8 @@ export class Device {
   private readonly network: Middleware = {
     onRequest: async ({ request, schemaPath }) => {
       if (this.isOffline) throw new NetworkError('The device is offline.');
+      // SQLite blocks Node's event loop, which would miss the server closing an idle connection.
+      request.headers.set('Connection', 'close');
       if (schemaPath === '/sync') this.syncRequests.push(await request.clone().json());
     },
     onResponse: async () => {

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import { loadNewCardAllowance } from '@/features/scheduling/newCards';
 import { replayReviewLogs } from '@/features/scheduling/scheduler';
+import { loadStudyOverview } from '@/features/scheduling/studyOverview';
 import { DAY_MS, MINUTE_MS } from '@/utils/time';
 
 import { buildCardIds, createDevicePair, Device, syncInOrder } from '../../support/device';
@@ -83,10 +83,8 @@ for (const [studiedCount, expectedAllowance] of [
 
     await syncInOrder(a, b);
 
-    const allowance = await b.runtime.database.read((db) =>
-      loadNewCardAllowance(db, b.profile, now),
-    );
-    expect(allowance).toBe(expectedAllowance);
+    const overview = await b.runtime.database.read((db) => loadStudyOverview(db, b.profile, now));
+    expect(overview.newCardAllowance).toBe(expectedAllowance);
   });
 }
 
