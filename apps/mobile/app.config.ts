@@ -44,6 +44,7 @@ const config: ExpoConfig = {
     // No options: setting one to false would remove expo-audio's iOS background mode.
     'expo-video',
     'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
     [

@@ -5,11 +5,13 @@ import { once } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserTokenStore } from './browserTokenStore';
 import { exposeDevTools } from './devTools';
 import { FakeHomeWidget } from './FakeHomeWidget';
 import { FakeReminders } from './FakeReminders';
 import { FakeMediaCache } from './FakeMediaCache';
 import { FakePhaseNotifications } from './FakePhaseNotifications';
+import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
 
 /** Returns the services for the browser preview. End-to-end tests set `apiUrl` in localStorage. */
 export function createBrowserServices(): Services {
@@ -21,6 +23,8 @@ export function createBrowserServices(): Services {
   return {
     ...fakes,
     apiUrl: localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`,
+    googleSignIn: createFakeGoogleSignIn(() => localStorage.getItem('googleSubject')),
+    tokenStore: browserTokenStore,
     openSqlite,
     generateId: randomUUID,
     DateTimePicker: BrowserDateTimePicker,

@@ -5,11 +5,13 @@ import { NativeModules } from 'react-native';
 
 import { FakeHomeWidget } from './FakeHomeWidget';
 
+import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
+
 /** Returns the device services, pointed at the API on the computer that serves the bundle. */
 export function createPhoneServices(): Services {
   // A debug build has no `hostUri` in its config, so the host comes from the bundle's URL.
   const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
-  const services = createDeviceServices(`http://${hostname}:8000`);
+  const services = createDeviceServices(`http://${hostname}:8000`, createFakeGoogleSignIn());
   // Expo Go contains neither the widget extension nor the widget provider.
   return isRunningInExpoGo() ? { ...services, homeWidget: new FakeHomeWidget() } : services;
 }

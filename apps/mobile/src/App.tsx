@@ -12,6 +12,7 @@ import { ReminderUpdater } from '@/features/reminder/ReminderUpdater';
 import { FocusUpdater } from '@/features/focus/FocusUpdater';
 import { usePreferences, useProfile } from '@/features/settings/useSettings';
 import { WidgetUpdater } from '@/features/widget/WidgetUpdater';
+import { SyncTriggers } from '@/features/sync/SyncTriggers';
 import { useLanguage } from '@/i18n/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { createQueryClient } from '@/runtime/queryClient';
@@ -62,6 +63,7 @@ function AppContent(): ReactElement {
       <ReminderUpdater />
       <WidgetUpdater />
       <FocusUpdater />
+      <SyncTriggers />
       <Toast />
     </ThemeProvider>
   );

@@ -10,6 +10,8 @@ import { FakeReminders } from '../dev/FakeReminders';
 import { FakeAudioPlayer } from '../dev/FakeAudioPlayer';
 import { FakeMediaCache } from '../dev/FakeMediaCache';
 import { FakePhaseNotifications } from '../dev/FakePhaseNotifications';
+import { createFakeGoogleSignIn } from '../dev/fakeGoogleSignIn';
+import { createFakeTokenStore } from '../dev/fakeTokenStore';
 
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
@@ -18,6 +20,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   const connection = openNodeSqlite();
   return {
     apiUrl: 'http://127.0.0.1:8000',
+    googleSignIn: createFakeGoogleSignIn(),
+    tokenStore: createFakeTokenStore(),
     openSqlite: async () => connection,
     generateId: randomUUID,
     reminders: new FakeReminders(),

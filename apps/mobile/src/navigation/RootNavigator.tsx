@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { BadgesScreen } from '@/features/badges/BadgesScreen';
-import { DeckScreen } from '@/features/decks/DeckScreen';
+import { SignInScreen } from '@/features/account/SignInScreen';
 import { GameScreen } from '@/features/games/GameScreen';
 import { GamesScreen } from '@/features/games/GamesScreen';
 import { ClipsScreen } from '@/features/clips/ClipsScreen';
@@ -50,6 +50,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="MockExams" component={MockExamsScreen} />
             <Stack.Screen name="Games" component={GamesScreen} />
             <Stack.Screen name="Badges" component={BadgesScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Sources" component={SourcesScreen} />
             <Stack.Screen name="Focus" component={FocusScreen} />
             <Stack.Screen name="Songs" component={SongListScreen} />

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Games: undefined;
   Game: GameOptions;
   Badges: undefined;
+  SignIn: undefined;
   Sources: undefined;
   Focus: undefined;
   Songs: undefined;

@@ -3,8 +3,11 @@ import { type Database, openDatabase, type QueryRunner } from '@/database/databa
 import { defineStoredValue } from '@/database/storedValue';
 import { createDownloadStore, type DownloadStore } from '@/features/media/downloadStore';
 import { createPlaybackStore, type PlaybackStore } from '@/features/media/playbackStore';
-import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
 import { createSongQueueStore, type SongQueueStore } from '@/features/songs/songQueueStore';
+import { type AccountStore, createAccountStore } from '@/features/account/accountStore';
+import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
+import { syncAccount } from '@/features/sync/syncAccount';
+import { createSyncScheduler, type SyncScheduler } from '@/features/sync/syncScheduler';
 import type { Services } from '@/services/types';
 
 /** The objects that live as long as the app does. */
@@ -16,6 +19,8 @@ export interface Runtime {
   downloadStore: DownloadStore;
   playbackStore: PlaybackStore;
   songQueueStore: SongQueueStore;
+  accountStore: AccountStore;
+  syncScheduler: SyncScheduler;
   deviceId: string;
 }
 
@@ -33,14 +38,21 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const database = await openDatabase(await services.openSqlite());
   const downloadStore = createDownloadStore(services);
   const playbackStore = createPlaybackStore(services, downloadStore);
+  const api = createApiClient(services.apiUrl);
+  const settingsStore = await createSettingsStore(database);
+  const accountStore = await createAccountStore({ api, database, services, settingsStore });
   return {
     services,
     database,
-    api: createApiClient(services.apiUrl),
-    settingsStore: await createSettingsStore(database),
+    api,
+    settingsStore,
     downloadStore,
     playbackStore,
     songQueueStore: createSongQueueStore(playbackStore),
+    accountStore,
+    syncScheduler: createSyncScheduler((isPaused) =>
+      syncAccount({ api, database, accountStore, settingsStore }, isPaused),
+    ),
     deviceId: await database.write((tx) => ensureDeviceId(tx, services.generateId)),
   };
 }

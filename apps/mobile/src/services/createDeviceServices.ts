@@ -7,11 +7,14 @@ import { createDeviceReminders } from './deviceReminders';
 import { deviceMediaCache } from './deviceMediaCache';
 import { devicePhaseNotifications } from './devicePhaseNotifications';
 import { openDeviceSqlite } from './deviceSqlite';
-import type { Services } from './types';
+import { deviceTokenStore } from './deviceTokenStore';
+import type { GoogleSignIn, Services } from './types';
 
-export function createDeviceServices(apiUrl: string): Services {
+export function createDeviceServices(apiUrl: string, googleSignIn: GoogleSignIn): Services {
   return {
     apiUrl,
+    googleSignIn,
+    tokenStore: deviceTokenStore,
     openSqlite: openDeviceSqlite,
     generateId: randomUUID,
     reminders: createDeviceReminders(),

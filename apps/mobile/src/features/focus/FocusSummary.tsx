@@ -6,6 +6,7 @@ import { FadeIn } from '@/components/FadeIn';
 import { MessageView } from '@/components/MessageView';
 import { Screen } from '@/components/Screen';
 import { type Stat, StatTiles } from '@/components/StatTiles';
+import { EarnedBadges } from '@/features/badges/EarnedBadges';
 import { useStreak } from '@/features/streak/queries';
 import { useFormatters } from '@/i18n/formatters';
 
@@ -56,6 +57,7 @@ export function FocusSummary({ run, todaysFocusSec }: FocusSummaryProps): ReactE
       <FadeIn index={1}>
         <StatTiles stats={stats} />
       </FadeIn>
+      <EarnedBadges />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { and, eq, sum } from 'drizzle-orm';
 
 import type { QueryRunner } from '@/database/database';
 import { studySessions } from '@/database/schema/progress';
-import { defineStoredValue } from '@/database/storedValue';
+import { defineProgressValue, defineStoredValue } from '@/database/storedValue';
 import { splitAtMidnight } from '@/features/study-time/studyIntervals';
 import { saveStudySession } from '@/features/study-time/studySessions';
 import { MINUTE_MS, toLocalDate } from '@/utils/time';
@@ -32,7 +32,7 @@ export const storedFocusPreferences = defineStoredValue<FocusPreferences>('focus
   trackId: null,
 });
 
-export const storedFocusRun = defineStoredValue<FocusRun | null>('focusRun', null);
+export const storedFocusRun = defineProgressValue<FocusRun | null>('focusRun', null);
 
 /** `checkpoint` only logs the focus time so far, which every other action does too. */
 export type FocusAction = 'start' | 'pause' | 'resume' | 'end' | 'dismiss' | 'checkpoint';

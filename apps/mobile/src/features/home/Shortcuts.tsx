@@ -22,6 +22,9 @@ export function Shortcuts(): ReactElement {
       label: t('score.title'),
       onPress: () => navigate('Tabs', { screen: 'Score' }),
     },
+    { emoji: 'tomato', label: t('focus.title'), onPress: () => navigate('Focus') },
+    { emoji: 'headphone', label: t('media.songs'), onPress: () => navigate('Songs') },
+    { emoji: 'clapper-board', label: t('media.clips'), onPress: () => navigate('Clips') },
     { emoji: 'trophy', label: t('badges.title'), onPress: () => navigate('Badges') },
   ];
   return (

@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/ScreenHeader';
 import { ReminderSettings } from '@/features/reminder/ReminderSettings';
 import { WidgetSettings } from '@/features/widget/WidgetSettings';
 import { DownloadSettings } from '@/features/media/DownloadSettings';
+import { AccountActions, AccountPanel } from '@/features/account/AccountSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
   const updatePreferences = useUpdatePreferences();
   return (
     <Screen header={<TabHeader title={t('tabs.Settings')} />}>
+      <AccountPanel />
       <StudySettings />
       <ReminderSettings />
       <ListGroup title={t('settings.appearance')}>
@@ -54,6 +56,7 @@ export function SettingsScreen(): ReactElement {
       </ListGroup>
       <WidgetSettings />
       <DownloadSettings />
+      <AccountActions />
       <ListGroup title={t('settings.about')}>
         <ListRow
           emoji="scroll"

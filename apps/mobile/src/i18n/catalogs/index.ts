@@ -1,3 +1,4 @@
+export { account } from './account';
 export { badges } from './badges';
 export { clips } from './clips';
 export { common } from './common';
@@ -20,6 +21,7 @@ export { songs } from './songs';
 export { sources } from './sources';
 export { statistics } from './statistics';
 export { streak } from './streak';
+export { sync } from './sync';
 export { tabs } from './tabs';
 export { visuals } from './visuals';
 export { widget } from './widget';
