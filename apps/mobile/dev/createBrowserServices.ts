@@ -7,11 +7,11 @@ import { randomUUID } from 'expo-crypto';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserTokenStore } from './browserTokenStore';
 import { exposeDevTools } from './devTools';
+import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
 import { FakeHomeWidget } from './FakeHomeWidget';
-import { FakeReminders } from './FakeReminders';
 import { FakeMediaCache } from './FakeMediaCache';
 import { FakePhaseNotifications } from './FakePhaseNotifications';
-import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
+import { FakeReminders } from './FakeReminders';
 
 /** Returns the services for the browser preview. End-to-end tests set `apiUrl` in localStorage. */
 export function createBrowserServices(): Services {

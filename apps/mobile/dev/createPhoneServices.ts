@@ -3,9 +3,8 @@ import type { Services } from '@/services/types';
 import { isRunningInExpoGo } from 'expo';
 import { NativeModules } from 'react-native';
 
-import { FakeHomeWidget } from './FakeHomeWidget';
-
 import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
+import { FakeHomeWidget } from './FakeHomeWidget';
 
 /** Returns the device services, pointed at the API on the computer that serves the bundle. */
 export function createPhoneServices(): Services {

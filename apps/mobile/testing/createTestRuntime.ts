@@ -5,12 +5,12 @@ import { saveContentPage } from '@/features/content/contentStorage';
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 
-import { FakeHomeWidget } from '../dev/FakeHomeWidget';
-import { FakeReminders } from '../dev/FakeReminders';
 import { FakeAudioPlayer } from '../dev/FakeAudioPlayer';
+import { createFakeGoogleSignIn } from '../dev/fakeGoogleSignIn';
+import { FakeHomeWidget } from '../dev/FakeHomeWidget';
 import { FakeMediaCache } from '../dev/FakeMediaCache';
 import { FakePhaseNotifications } from '../dev/FakePhaseNotifications';
-import { createFakeGoogleSignIn } from '../dev/fakeGoogleSignIn';
+import { FakeReminders } from '../dev/FakeReminders';
 import { createFakeTokenStore } from '../dev/fakeTokenStore';
 
 import { buildContentPage } from './factories';

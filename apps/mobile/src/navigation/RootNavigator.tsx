@@ -7,13 +7,13 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { BadgesScreen } from '@/features/badges/BadgesScreen';
 import { SignInScreen } from '@/features/account/SignInScreen';
-import { GameScreen } from '@/features/games/GameScreen';
-import { GamesScreen } from '@/features/games/GamesScreen';
+import { BadgesScreen } from '@/features/badges/BadgesScreen';
 import { ClipsScreen } from '@/features/clips/ClipsScreen';
 import { DeckScreen } from '@/features/decks/DeckScreen';
 import { FocusScreen } from '@/features/focus/FocusScreen';
+import { GameScreen } from '@/features/games/GameScreen';
+import { GamesScreen } from '@/features/games/GamesScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { ReminderTapHandler } from '@/features/reminder/ReminderTapHandler';

@@ -6,8 +6,8 @@ import { FocusBar } from '@/features/focus/FocusBar';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { ScoreScreen } from '@/features/score/ScoreScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
-import { StatisticsScreen } from '@/features/statistics/StatisticsScreen';
 import { MiniPlayer } from '@/features/songs/MiniPlayer';
+import { StatisticsScreen } from '@/features/statistics/StatisticsScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';

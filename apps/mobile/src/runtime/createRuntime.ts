@@ -1,11 +1,11 @@
 import { type ApiClient, createApiClient } from '@/api/client';
 import { type Database, openDatabase, type QueryRunner } from '@/database/database';
 import { defineStoredValue } from '@/database/storedValue';
+import { type AccountStore, createAccountStore } from '@/features/account/accountStore';
 import { createDownloadStore, type DownloadStore } from '@/features/media/downloadStore';
 import { createPlaybackStore, type PlaybackStore } from '@/features/media/playbackStore';
-import { createSongQueueStore, type SongQueueStore } from '@/features/songs/songQueueStore';
-import { type AccountStore, createAccountStore } from '@/features/account/accountStore';
 import { createSettingsStore, type SettingsStore } from '@/features/settings/settingsStore';
+import { createSongQueueStore, type SongQueueStore } from '@/features/songs/songQueueStore';
 import { syncAccount } from '@/features/sync/syncAccount';
 import { createSyncScheduler, type SyncScheduler } from '@/features/sync/syncScheduler';
 import type { Services } from '@/services/types';

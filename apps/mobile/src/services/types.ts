@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Reminders } from '@/features/reminder/types';
 import type { HomeWidget } from '@/features/widget/types';
+
 import type { AudioPlayer, MediaCache, PhaseNotifications } from './mediaServices';
 
 export type SqlValue = string | number | null;

@@ -7,10 +7,10 @@ import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup, ListRow } from '@/components/ListGroup';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/ScreenHeader';
+import { AccountActions, AccountPanel } from '@/features/account/AccountSettings';
+import { DownloadSettings } from '@/features/media/DownloadSettings';
 import { ReminderSettings } from '@/features/reminder/ReminderSettings';
 import { WidgetSettings } from '@/features/widget/WidgetSettings';
-import { DownloadSettings } from '@/features/media/DownloadSettings';
-import { AccountActions, AccountPanel } from '@/features/account/AccountSettings';
 
 import { StudySettings } from './StudySettings';
 import { usePreferences, useProfile, useUpdatePreferences, useUpdateProfile } from './useSettings';
