@@ -50,8 +50,8 @@ export async function completeReview(app: AppDriver, cardCount: number) {
 }
 
 /** Installs the app in a browser context of its own. */
-export async function installSecondApp(browser: Browser) {
-  const app = new AppDriver(await browser.newPage());
+export async function installSecondApp(browser: Browser, language: 'tr' | 'en' = 'en') {
+  const app = new AppDriver(await browser.newPage(), language);
   await app.install();
   return app;
 }

@@ -177,7 +177,7 @@ test('deleting the account signs out, clears progress and shows the empty Home',
 
   await expect(app.getText('account.deleted')).toBeVisible();
   await expect(page.getByText('20 new cards available')).toBeVisible();
-  await expect(page.getByLabel('0-day streak')).toBeVisible();
+  await expect(page.getByRole('button', { name: '0-day streak' })).toBeVisible();
   expect([await countLogs(app), await countServerLogs(subject)]).toEqual([0, 0]);
   await app.openTab('Settings');
   await expect(app.getText('account.guestTitle')).toBeVisible();

@@ -9,7 +9,7 @@ test('a fresh guest install shows no streak, nothing due and 20 new cards', asyn
 }) => {
   await app.install();
 
-  await expect(page.getByLabel('0-day streak')).toBeVisible();
+  await expect(page.getByRole('button', { name: '0-day streak' })).toBeVisible();
   await expect(page.getByLabel('Due: 0')).toBeVisible();
   await expect(page.getByText('20 new cards available')).toBeVisible();
 });
