@@ -10,6 +10,7 @@ from starlette.types import Lifespan
 from akilda import health
 from akilda.accounts import router as accounts
 from akilda.accounts.google import GoogleTokenVerifier
+from akilda.admin import ADMIN_PATH, create_admin_api
 from akilda.content import router as content
 from akilda.database import open_database
 from akilda.errors import register_error_handlers
@@ -17,6 +18,7 @@ from akilda.events import router as events
 from akilda.events.hub import open_event_hub
 from akilda.media import router as media
 from akilda.rate_limiting import RateLimiter
+from akilda.reports import router as reports
 from akilda.settings import ApiSettings
 from akilda.sync import router as sync
 from akilda.worker import create_celery
@@ -61,6 +63,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     app.add_middleware(GZipMiddleware, compresslevel=6)
     register_error_handlers(app)
-    for module in (health, content, media, accounts, sync, events):
+    for module in (health, content, media, accounts, sync, events, reports):
         app.include_router(module.router)
+    app.mount(ADMIN_PATH, create_admin_api())
     return app

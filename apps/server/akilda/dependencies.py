@@ -18,6 +18,11 @@ def inject_state(name: str) -> Any:
     return Depends(get_state_value)
 
 
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else ""
+
+
+ClientAddressDep = Annotated[str, Depends(get_client_address)]
 SettingsDep = Annotated[ApiSettings, inject_state("settings")]
 DatabaseDep = Annotated[Database, inject_state("database")]
 RateLimiterDep = Annotated[RateLimiter, inject_state("rate_limiter")]

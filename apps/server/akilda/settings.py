@@ -45,7 +45,23 @@ class ApiSettings(Settings):
     session_secret: SecretStr = Field(min_length=32)
     sign_in_rate_limit: RateLimit = "60/minute"
     sync_rate_limit: RateLimit = "300/minute"
+    editor_sign_in_rate_limit: RateLimit = "10/10minutes"
+    card_report_rate_limit: RateLimit = "30/hour"
+    editor_cookie_secure: bool = True
     rate_limit_storage_url: str = Field(default="memory://", repr=False)
+
+
+class WorkerSettings(Settings):
+    admin_url: str = Field(pattern=r"^https?://")
+
+
+class ProductionWorkerSettings(WorkerSettings):
+    mail_from: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_starttls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
 
 
 class ProductionSettings(ApiSettings):

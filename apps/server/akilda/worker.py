@@ -1,3 +1,4 @@
+import gc
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -5,7 +6,13 @@ from celery import Celery
 
 from akilda.accounts.tasks import register_account_tasks
 from akilda.database import Database, build_engine_url
-from akilda.settings import Settings
+from akilda.editors.mail import Mailer
+from akilda.editors.tasks import register_editor_tasks
+from akilda.imports.tasks import register_import_tasks
+from akilda.settings import Settings, WorkerSettings
+
+# A process that a large import grew past this size is replaced, which returns its memory.
+CHILD_RESTART_SIZE_KB = 200_000
 
 
 def create_celery(settings: Settings, database: Database) -> Celery:
@@ -18,14 +25,25 @@ def create_celery(settings: Settings, database: Database) -> Celery:
     return celery
 
 
+def create_worker_celery(settings: WorkerSettings, database: Database, mailer: Mailer) -> Celery:
+    """Add the tasks that the API only enqueues by name."""
+    celery = create_celery(settings, database)
+    register_editor_tasks(celery, database, mailer, settings.admin_url)
+    register_import_tasks(celery, database)
+    return celery
+
+
 def run_worker(celery: Celery, settings: Settings) -> None:
     """Run a worker with an embedded scheduler. Periodic tasks must tolerate repeated runs."""
+    # An import triggers full garbage collections, which need not scan imported modules.
+    gc.freeze()
     with TemporaryDirectory() as directory:
         celery.worker_main(
             [
                 "worker",
                 "--beat",
                 "--concurrency=2",
+                f"--max-memory-per-child={CHILD_RESTART_SIZE_KB}",
                 f"--schedule={Path(directory) / 'schedule'}",
                 f"--loglevel={settings.log_level}",
             ]

@@ -10,8 +10,10 @@ from akilda.database import open_database
 from akilda.migration import upgrade_database
 from akilda.paths import CONTENT_DIRECTORY
 from akilda.process import configure_logging, run_cli, run_uvicorn
-from akilda.worker import create_celery, run_worker
+from akilda.worker import create_worker_celery, run_worker
 from dev.databases import create_database_if_missing, drop_database
+from dev.editors import EDITOR_EMAIL, EDITOR_PASSWORD, create_editor_if_missing
+from dev.fake_mailer import FakeMailer
 from dev.settings import DevSettings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -33,6 +35,8 @@ def serve_api(
     with open_database(settings) as database:
         upgrade_database(database)
         typer.echo(import_content(database, content_directory, settings.media_directory))
+        create_editor_if_missing(database)
+    typer.echo(f"Admin login: {EDITOR_EMAIL} / {EDITOR_PASSWORD}")
     run_uvicorn("dev.app:create_dev_app", host, port)
 
 
@@ -40,9 +44,10 @@ def serve_api(
 def start_worker() -> None:
     """Run background and periodic jobs."""
     settings = DevSettings()
+    mailer = FakeMailer(settings.outbox_directory)
     create_database_if_missing(settings.database_url)
     with open_database(settings) as database:
-        run_worker(create_celery(settings, database), settings)
+        run_worker(create_worker_celery(settings, database, mailer), settings)
 
 
 if __name__ == "__main__":

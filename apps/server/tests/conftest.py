@@ -7,7 +7,10 @@ from akilda.app import create_app
 from akilda.content.importer import import_content
 from akilda.content.models import ContentRow
 from akilda.database import open_database
+from akilda.editors.models import EditorRow
+from akilda.imports.models import ImportJobRow
 from akilda.migration import upgrade_database
+from akilda.reports.models import CardReportRow
 from akilda.server_state import ServerStateRow
 from dev.api_client import Device
 from dev.app import create_fake_services
@@ -38,7 +41,8 @@ def settings(database_url, tmp_path):
 def database(settings):
     with open_database(settings) as database:
         with database.begin() as session:
-            session.execute(delete(AccountRow))
+            for model in (AccountRow, CardReportRow, EditorRow, ImportJobRow):
+                session.execute(delete(model))
             session.execute(delete(ContentRow))
             session.execute(update(ServerStateRow).values(content_revision=0))
         yield database

@@ -1,11 +1,11 @@
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from akilda.accounts.google import GoogleTokenVerifier
 from akilda.accounts.tokens import TokenClaims, decode_token
-from akilda.dependencies import RateLimiterDep, SettingsDep, inject_state
+from akilda.dependencies import ClientAddressDep, RateLimiterDep, SettingsDep, inject_state
 
 
 async def get_token_claims(
@@ -15,8 +15,9 @@ async def get_token_claims(
     return decode_token(credentials.credentials, settings.session_secret)
 
 
-def limit_sign_in_rate(request: Request, limiter: RateLimiterDep, settings: SettingsDep) -> None:
-    client_address = request.client.host if request.client else ""
+def limit_sign_in_rate(
+    client_address: ClientAddressDep, limiter: RateLimiterDep, settings: SettingsDep
+) -> None:
     limiter.count_request(settings.sign_in_rate_limit, "sign-in", client_address)
 
 

@@ -2,7 +2,9 @@
 
 import base64
 import hashlib
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
+
+from akilda.content.schemas import ContentKind
 
 PLACEMENT_KEY_FIELDS = ("year", "round", "level", "positionTitle", "institution", "province")
 PLACEMENT_ID_LENGTH = 10
@@ -20,3 +22,10 @@ def build_placement_id(fields: Mapping[str, object]) -> str:
     key = "\n".join(str(fields.get(name) or "") for name in PLACEMENT_KEY_FIELDS)
     digest = hashlib.sha256(key.encode()).digest()
     return base64.urlsafe_b64encode(digest).decode()[:PLACEMENT_ID_LENGTH]
+
+
+ID_BUILDER_BY_KIND: dict[ContentKind, Callable[[Mapping[str, object]], str]] = {
+    "quotes": build_quote_id,
+    "scoreCoefficients": build_coefficients_id,
+    "placementRows": build_placement_id,
+}

@@ -9,6 +9,7 @@ from pydantic import AfterValidator, Field, model_validator
 
 from akilda.content.visuals.union import Visual
 from akilda.content.vocabulary import Icon
+from akilda.editor_errors import RuleError
 from akilda.media.storage import NAME_PATTERN, URL_PREFIX
 from akilda.schemas import ApiModel, ContentId, Count, Level, Revision, Text
 
@@ -66,7 +67,11 @@ class CardContent(Content):
     @model_validator(mode="after")
     def check_statements_differ(self) -> Self:
         if self.true_statement == self.false_statement:
-            raise ValueError("trueStatement and falseStatement must differ")
+            raise RuleError(
+                "trueStatement and falseStatement must differ",
+                "Yanlış ifade, doğru ifadeden farklı olmalı.",
+                "falseStatement",
+            )
         return self
 
 
@@ -127,7 +132,11 @@ class Song(Content):
     def check_lyric_times(self) -> Self:
         times = [*(line.start_ms for line in self.lyrics), self.duration_sec * 1000]
         if any(earlier >= later for earlier, later in pairwise(times)):
-            raise ValueError("lyrics startMs must increase and lie within durationSec")
+            raise RuleError(
+                "lyrics startMs must increase and lie within durationSec",
+                "Her satır bir öncekinden sonra ve şarkı bitmeden önce başlamalı.",
+                "lyrics",
+            )
         return self
 
 
@@ -175,6 +184,7 @@ KIND_BY_SCHEMA: dict[type[Content], ContentKind] = {
     CardContent: "cards",
     PlacementRow: "placementRows",
 }
+SCHEMA_BY_KIND = {kind: schema for schema, kind in KIND_BY_SCHEMA.items()}
 
 
 class RemovedRecord(ApiModel):

@@ -5,6 +5,8 @@ from typing import Annotated
 
 from pydantic import AfterValidator, ValidationInfo
 
+from akilda.editor_errors import RuleError
+
 
 @dataclass(frozen=True)
 class Vocabulary:
@@ -14,13 +16,13 @@ class Vocabulary:
 
 def check_icon(name: str, info: ValidationInfo) -> str:
     if isinstance(info.context, Vocabulary) and name not in info.context.icons:
-        raise ValueError(f"icon {name!r} is not in icons.yaml")
+        raise RuleError(f"icon {name!r} is not in icons.yaml", "Listeden bir simge seçin.")
     return name
 
 
 def check_province(name: str, info: ValidationInfo) -> str:
     if isinstance(info.context, Vocabulary) and name not in info.context.provinces:
-        raise ValueError(f"province {name!r} is not in provinces.yaml")
+        raise RuleError(f"province {name!r} is not in provinces.yaml", "Listeden bir il seçin.")
     return name
 
 

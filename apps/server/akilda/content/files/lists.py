@@ -1,7 +1,6 @@
 """Reads the files that hold a flat list of records. A missing file is an empty list."""
 
 import csv
-from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
@@ -27,18 +26,17 @@ URL_FIELD_BY_FILE_FIELD = {
 class ListFile:
     name: str
     schema: type[schemas.Content]
-    build_id: Callable[[Mapping[str, object]], str] | None = None
 
 
 LIST_FILES = (
     ListFile("subjects.yaml", schemas.Subject),
     ListFile("badges.yaml", schemas.Badge),
-    ListFile("quotes.yaml", schemas.Quote, natural_ids.build_quote_id),
+    ListFile("quotes.yaml", schemas.Quote),
     ListFile("songs.yaml", schemas.Song),
     ListFile("clips.yaml", schemas.Clip),
     ListFile("focus-tracks.yaml", schemas.FocusTrack),
-    ListFile("coefficients.csv", schemas.ScoreCoefficients, natural_ids.build_coefficients_id),
-    ListFile("placements.csv", schemas.PlacementRow, natural_ids.build_placement_id),
+    ListFile("coefficients.csv", schemas.ScoreCoefficients),
+    ListFile("placements.csv", schemas.PlacementRow),
 )
 
 
@@ -52,9 +50,10 @@ def load_lists(loader: RecordLoader) -> None:
 
 def load_list(loader: RecordLoader, path: Path, list_file: ListFile) -> None:
     entries = read_csv(path) if path.suffix == ".csv" else read_yaml(path)
+    build_id = natural_ids.ID_BUILDER_BY_KIND.get(schemas.KIND_BY_SCHEMA[list_file.schema])
     for index, entry in enumerate(ENTRIES_ADAPTER.validate_python(entries)):
-        if list_file.build_id:
-            entry["id"] = list_file.build_id(entry)
+        if build_id:
+            entry["id"] = build_id(entry)
         if "sort_index" in list_file.schema.model_fields:
             entry["sortIndex"] = index
         location = Location(path, f"entry {index + 1} ({entry.get('id', 'no id')})")

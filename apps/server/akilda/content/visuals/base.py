@@ -3,6 +3,7 @@ from typing import Self
 
 from pydantic import Field, model_validator
 
+from akilda.editor_errors import RuleError
 from akilda.schemas import ApiModel, Text
 
 
@@ -21,5 +22,9 @@ class HighlightableVisual(BaseVisual):
     def check_highlight(self) -> Self:
         labels = self.get_labels()
         if unknown_labels := [label for label in self.highlight if label not in labels]:
-            raise ValueError(f"highlight {unknown_labels} is not among the labels {labels}")
+            raise RuleError(
+                f"highlight {unknown_labels} is not among the labels {labels}",
+                f"“{unknown_labels[0]}” görselde yok. Vurgulananları yeniden seçin.",
+                "highlight",
+            )
         return self

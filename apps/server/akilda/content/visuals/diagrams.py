@@ -5,6 +5,7 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from akilda.content.visuals.base import HighlightableVisual
+from akilda.editor_errors import RuleError
 from akilda.schemas import ApiModel, Text
 
 MAX_CELL_LENGTH_BY_COLUMN_COUNT = {2: 48, 3: 28}
@@ -36,9 +37,17 @@ class TableVisual(HighlightableVisual):
         column_count = len(self.headers)
         max_length = MAX_CELL_LENGTH_BY_COLUMN_COUNT[column_count]
         if invalid_rows := [row for row in self.rows if len(row) != column_count]:
-            raise ValueError(f"rows {invalid_rows} must have {column_count} cells")
+            raise RuleError(
+                f"rows {invalid_rows} must have {column_count} cells",
+                f"Her satırda başlık sayısı kadar ({column_count}) hücre olmalı.",
+                "rows",
+            )
         if long_cells := [cell for row in self.rows for cell in row if len(cell) > max_length]:
-            raise ValueError(f"cells {long_cells} must have at most {max_length} characters")
+            raise RuleError(
+                f"cells {long_cells} must have at most {max_length} characters",
+                f"“{long_cells[0]}” çok uzun. Bir hücreye en çok {max_length} karakter sığar.",
+                "rows",
+            )
         return self
 
 

@@ -3,6 +3,7 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from akilda.content.visuals.base import BaseVisual
+from akilda.editor_errors import RuleError
 from akilda.schemas import ApiModel, Text
 
 FigureLabel = Annotated[Text, Field(max_length=10)]
@@ -45,7 +46,9 @@ class FigureVisual(BaseVisual):
     def check_point_references(self) -> Self:
         names = [point.name for point in self.points]
         if len(set(names)) < len(names):
-            raise ValueError(f"point names {names} must be unique")
+            raise RuleError(
+                f"point names {names} must be unique", "Her noktanın adı farklı olmalı.", "points"
+            )
         references = {
             *(name for polygon in self.polygons for name in polygon),
             *(name for segment in self.segments for name in (segment.start, segment.end)),
@@ -53,7 +56,14 @@ class FigureVisual(BaseVisual):
             *(name for angle in self.angles for name in angle.points),
         }
         if not references:
-            raise ValueError("at least one of polygons, segments, circles and angles is required")
+            raise RuleError(
+                "at least one of polygons, segments, circles and angles is required",
+                "Şekle en az bir çokgen, doğru parçası, çember ya da açı ekleyin.",
+            )
         if unknown_names := sorted(references.difference(names)):
-            raise ValueError(f"points {unknown_names} are referenced but not defined")
+            raise RuleError(
+                f"points {unknown_names} are referenced but not defined",
+                f"“{unknown_names[0]}” noktası şekilde kullanılıyor ama noktalar arasında yok.",
+                "points",
+            )
         return self

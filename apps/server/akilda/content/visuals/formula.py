@@ -5,6 +5,7 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field
 
 from akilda.content.visuals.base import BaseVisual
+from akilda.editor_errors import RuleError
 from akilda.schemas import Text
 
 # Widths are estimates in characters, so the limit has a margin over the documented 26.
@@ -34,18 +35,27 @@ def measure_element(lexemes: deque[str]) -> float:
     if lexeme in ("^", "_"):
         return SCRIPT_SCALE * measure_argument(lexemes, lexeme)
     if lexeme == "{":
-        raise ValueError(r"{ must follow a command; write \{ to print a brace")
+        raise RuleError(
+            r"{ must follow a command; write \{ to print a brace",
+            r"Süslü parantez göstermek için \{ yazın.",
+        )
     if lexeme.startswith("\\") and lexeme not in (r"\{", r"\}"):
-        raise ValueError(f"unknown command {lexeme}")
+        raise RuleError(f"unknown command {lexeme}", f"{lexeme} diye bir komut yok.")
     return SPACE_WIDTH if lexeme == " " else 1
 
 
 def measure_argument(lexemes: deque[str], command: str) -> float:
     if not lexemes or lexemes.popleft() != "{":
-        raise ValueError(f"each argument of {command} must be in braces")
+        raise RuleError(
+            f"each argument of {command} must be in braces",
+            f"{command} işaretinden sonraki değerleri süslü parantez içine yazın.",
+        )
     width = measure_sequence(lexemes)
     if not lexemes:
-        raise ValueError(f"an argument of {command} has no closing brace")
+        raise RuleError(
+            f"an argument of {command} has no closing brace",
+            f"{command} işaretinden sonra açılan süslü parantez kapatılmamış.",
+        )
     lexemes.popleft()
     return width
 
@@ -54,9 +64,15 @@ def check_formula_line(line: str) -> str:
     lexemes = deque(LEXEME_PATTERN.findall(line))
     width = measure_sequence(lexemes)
     if lexemes:
-        raise ValueError(r"} has no opening brace; write \} to print a brace")
+        raise RuleError(
+            r"} has no opening brace; write \} to print a brace",
+            r"Fazladan bir } var. Süslü parantez göstermek için \} yazın.",
+        )
     if width > MAX_LINE_WIDTH:
-        raise ValueError(f"typeset width is about {width:.0f} characters; split the line")
+        raise RuleError(
+            f"typeset width is about {width:.0f} characters; split the line",
+            "Bu satır telefon ekranına sığmaz. İki satıra bölün.",
+        )
     return line
 
 

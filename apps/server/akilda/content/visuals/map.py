@@ -4,6 +4,7 @@ from pydantic import Field, model_validator
 
 from akilda.content.visuals.base import BaseVisual
 from akilda.content.vocabulary import Province
+from akilda.editor_errors import RuleError
 from akilda.schemas import ApiModel, Text
 
 Latitude = Annotated[float, Field(ge=35.5, le=42.5)]
@@ -32,5 +33,8 @@ class MapVisual(BaseVisual):
     @model_validator(mode="after")
     def check_not_empty(self) -> Self:
         if not (self.provinces or self.markers or self.paths):
-            raise ValueError("at least one of provinces, markers and paths is required")
+            raise RuleError(
+                "at least one of provinces, markers and paths is required",
+                "Haritaya en az bir il, işaret ya da çizgi ekleyin.",
+            )
         return self
