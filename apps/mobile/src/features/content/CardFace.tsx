@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePanelStyle } from '@/components/Panel';
 import { Row } from '@/components/Stack';
 import { Tag } from '@/components/Tag';
+import { ReportCardButton } from '@/features/card-reports/ReportCardButton';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 
 import type { StudyCard } from './studyCards';
@@ -17,6 +18,7 @@ export function CardHeader({ studyCard }: { studyCard: StudyCard }): ReactElemen
   return (
     <Row justify="space-between" style={{ minHeight: MIN_TOUCH_SIZE }}>
       <Tag label={`${studyCard.subjectName} · ${studyCard.deckTitle}`} accent={studyCard.accent} />
+      <ReportCardButton key={studyCard.card.id} card={studyCard.card} />
     </Row>
   );
 }
