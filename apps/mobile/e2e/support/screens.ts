@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 
 import { type AppDriver, expect, test } from './app';
 
@@ -14,8 +15,8 @@ const ANIMATION_MS = 450;
 
 export const SAMPLE_HISTORY = { dayCount: 45, newPerDay: 20, logsPerDay: 40 };
 
-async function findSeriousViolations(app: AppDriver) {
-  const { violations } = await new AxeBuilder({ page: app.page }).analyze();
+export async function findSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
@@ -35,7 +36,7 @@ export async function captureScreen(app: AppDriver, name: string) {
         path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${viewport.width}.png`,
       });
     }
-    expect.soft(await findSeriousViolations(app), `${name}, ${colorScheme}`).toEqual([]);
+    expect.soft(await findSeriousViolations(app.page), `${name}, ${colorScheme}`).toEqual([]);
   }
 }
 
