@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashScreen } from '@/components/CrashScreen';
 import { showSaveError, Toast } from '@/components/Toast';
+import { CardReportSender } from '@/features/card-reports/CardReportSender';
 import { ContentUpdater } from '@/features/content/useContentDownload';
 import { FocusUpdater } from '@/features/focus/FocusUpdater';
 import { ReminderUpdater } from '@/features/reminder/ReminderUpdater';
@@ -64,6 +65,7 @@ function AppContent(): ReactElement {
       <WidgetUpdater />
       <FocusUpdater />
       <SyncTriggers />
+      <CardReportSender />
       <Toast />
     </ThemeProvider>
   );

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { badges } from './badges';
+export { cardReports } from './cardReports';
 export { clips } from './clips';
 export { common } from './common';
 export { content } from './content';
