@@ -1,7 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_PORT, API_URL, APP_PORT, APP_URL, DATABASE_URL } from './support/addresses';
+import {
+  API_PORT,
+  API_URL,
+  APP_PORT,
+  APP_URL,
+  DATABASE_URL,
+  OUTBOX_DIRECTORY,
+} from './support/addresses';
 import { SERVER_SETTINGS } from './support/serverSettings';
 
 export default defineConfig({
@@ -24,6 +31,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    // These tests change the content, so they run one at a time, after the others.
+    { name: 'admin', testDir: 'admin', dependencies: ['tests'], workers: 1 },
     { name: 'screenshots', testDir: 'screenshots', timeout: 300_000, use: { locale: 'tr-TR' } },
   ],
   webServer: [
@@ -33,6 +42,12 @@ export default defineConfig({
       env: { DATABASE_URL, ...SERVER_SETTINGS },
       url: `${API_URL}/health`,
       timeout: 180_000,
+    },
+    {
+      // Starts after the API, which drops and creates the database.
+      command: 'poetry run python -m dev worker',
+      cwd: '../../server',
+      env: { DATABASE_URL, OUTBOX_DIRECTORY, ADMIN_URL: `${API_URL}/admin`, ...SERVER_SETTINGS },
     },
     {
       command: `serve ../dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT}`,
