@@ -6,15 +6,12 @@ export type ApiClient = Client<paths>;
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
-/** React Native's fetch has no timeout, so a stalled connection would block every retry. */
-async function fetchWithTimeout(request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  try {
-    return await fetch(request, { signal: controller.signal });
-  } finally {
-    clearTimeout(timer);
-  }
+/**
+ * The phone's fetch has no timeout, so a stalled connection would block every retry. It resolves
+ * at the response's headers, so the signal must stay active while the body is read.
+ */
+function fetchWithTimeout(request: Request): Promise<Response> {
+  return fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
 }
 
 export function createApiClient(apiUrl: string): ApiClient {
