@@ -1,14 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` for Android's back button. Without `onBack`, the button keeps its default. */
+/** Calls `onBack`, if given, for Android's back button while the screen is focused. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return;
+    if (!onBack || !isFocused || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isFocused, onBack]);
 }

@@ -7,7 +7,7 @@ import { loadStudyCard, type StudyCard } from '@/features/content/studyCards';
 import { LEARNING_STEP_MS } from '@/features/scheduling/scheduler';
 import { storedProfile } from '@/features/settings/profile';
 import type { StudyRecorder } from '@/features/study-time/studyRecorder';
-import { countSessionAnswer } from '@/features/study-time/studySessions';
+import { updateSessionCounts } from '@/features/study-time/studySessions';
 import type { Runtime } from '@/runtime/createRuntime';
 import { MINUTE_MS } from '@/utils/time';
 
@@ -138,7 +138,7 @@ export function createReviewStore(
       const { logId, sessionId, answer, queue } = undoEntry;
       const restored = await runWrite(async (tx) => {
         if (!(await deleteRating(tx, logId))) return null;
-        await countSessionAnswer(tx, sessionId, answer.isCorrect, -1);
+        await updateSessionCounts(tx, sessionId, answer.isCorrect, -1);
         const cardOnlyQueue = { learningEntries: [], upcomingCardIds: [answer.cardId] };
         const { step } = await loadNextStep(tx, cardOnlyQueue);
         // The step is `finished` only if the card was removed after its rating.

@@ -40,3 +40,16 @@ it('counts at most 10 minutes when the clock jumps ahead', async () => {
 it('counts nothing when the clock goes back', async () => {
   expect(await recordIntervals(['2027-01-11 10:00', '2027-01-08 10:00'])).toEqual({});
 });
+
+it('stays paused when an answer is stored after the pause', async () => {
+  const { database, services } = await createTestRuntime();
+  const recorder = new StudyRecorder('review', services.generateId);
+  recorder.resume(parseTime('2027-01-11 10:00'));
+  recorder.pause(parseTime('2027-01-11 10:01'));
+
+  await database.write((tx) => recorder.recordAnswer(tx, parseTime('2027-01-11 10:01'), true));
+  recorder.resume(parseTime('2027-01-11 10:08'));
+  recorder.pause(parseTime('2027-01-11 10:09'));
+
+  expect(recorder.getDurationSec()).toBe(120);
+});

@@ -5,7 +5,7 @@ import type { StudySession } from '@/database/schema/progress';
 import { MINUTE_MS } from '@/utils/time';
 
 import { splitAtMidnight, type StudyInterval } from './studyIntervals';
-import { countSessionAnswer, saveStudySession } from './studySessions';
+import { updateSessionCounts, saveStudySession } from './studySessions';
 
 /** Time beyond this without an answer is not study: the phone lay open, or its clock jumped. */
 const IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -36,10 +36,13 @@ export class StudyRecorder {
 
   /** Stores the time so far and one answer. Returns the id of the session that counts it. */
   async recordAnswer(tx: QueryRunner, now: number, isCorrect: boolean): Promise<string> {
+    const isPaused = this.openInterval === null;
     const extended = this.openInterval && this.extendInterval(this.openInterval, now);
     const interval = extended?.endedAt === now ? extended : this.startInterval(now);
+    // The write may run after the app went to the background, and must not resume the recorder.
+    if (isPaused) this.openInterval = null;
     await this.saveSessions(tx, interval);
-    await countSessionAnswer(tx, interval.id, isCorrect);
+    await updateSessionCounts(tx, interval.id, isCorrect);
     return interval.id;
   }
 

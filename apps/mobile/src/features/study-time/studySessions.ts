@@ -24,7 +24,7 @@ export async function saveStudySession(
 }
 
 /** Adds one answer to a session's counts, or takes one back when `change` is -1. */
-export async function countSessionAnswer(
+export async function updateSessionCounts(
   tx: QueryRunner,
   sessionId: string,
   isCorrect: boolean,

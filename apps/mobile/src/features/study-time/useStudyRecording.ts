@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useLocalMutation } from '@/runtime/useLocalQuery';
@@ -5,9 +6,10 @@ import { useIsForeground } from '@/utils/useIsForeground';
 
 import type { StudyRecorder } from './studyRecorder';
 
-/** Runs `recorder` while `isStudying` and the app is in the foreground, and saves at each pause. */
+/** Runs `recorder` while `isStudying` and its screen is visible, and saves at each pause. */
 export function useStudyRecording(recorder: StudyRecorder, isStudying: boolean): void {
-  const isRunning = useIsForeground() && isStudying;
+  const isFocused = useIsFocused();
+  const isRunning = useIsForeground() && isFocused && isStudying;
   const { mutate: saveSessions } = useLocalMutation<void, void>((tx) => recorder.saveSessions(tx));
   useEffect(() => {
     if (!isRunning) return;
