@@ -2,7 +2,6 @@ import { memoize } from 'es-toolkit/function';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { parseLocalDate } from '@/utils/time';
 import { toTurkishUpperCase } from '@/utils/turkishText';
 
 import { i18n } from './i18n';
@@ -33,16 +32,18 @@ function createFormatters(language: string, t: TFunction): Formatters {
         maximumFractionDigits: digits ?? 3,
       }),
   );
+  // A format keeps its time zone when the device's changes, so dates are parsed and shown in UTC.
   const getDateFormat = memoize(
-    (style: keyof typeof DATE_STYLES) => new Intl.DateTimeFormat(language, DATE_STYLES[style]),
+    (style: keyof typeof DATE_STYLES) =>
+      new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
   return {
     formatNumber: (value, fractionDigits) => getNumberFormat(fractionDigits).format(value),
     formatPercent: (ratio) => t('common.percent', { value: Math.round(ratio * 100) }),
-    formatDate: (localDate, style = 'long') =>
-      getDateFormat(style).format(parseLocalDate(localDate)),
+    formatDate: (localDate, style = 'long') => getDateFormat(style).format(Date.parse(localDate)),
     formatDuration(durationSec) {
-      if (durationSec < 60) return t('common.seconds', { count: Math.round(durationSec) });
+      const seconds = Math.round(durationSec);
+      if (seconds < 60) return t('common.seconds', { count: seconds });
       const totalMinutes = Math.round(durationSec / 60);
       if (totalMinutes < 60) return t('common.minutes', { count: totalMinutes });
       const hours = t('common.hours', { count: Math.floor(totalMinutes / 60) });

@@ -22,8 +22,13 @@ it('formats numbers and percentages in the Turkish way', () => {
   ]);
 });
 
+it('formats a local date as that calendar day', () => {
+  expect(getFormatters('tr').formatDate('2027-01-01')).toBe('1 Ocak 2027');
+});
+
 it.each([
   [45, '45 sn'],
+  [59.6, '1 dk'],
   [3599, '1 sa'],
   [3900, '1 sa 5 dk'],
 ])('formats %d seconds as %s', (durationSec, expected) => {
