@@ -14,6 +14,8 @@ export interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 1.4;
+/** The limit for a word or number in a narrow column, which would otherwise break in two. */
+export const COMPACT_FONT_SCALE = 1.1;
 
 export function getToneColor(colors: Colors, tone: TextTone): string {
   if (tone === 'default') return colors.text;

@@ -28,13 +28,23 @@ export function Screen({ header, footer, layout = 'scroll', children }: ScreenPr
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const backgroundColor = useTheme().colors.background;
   const safeAreaPadding = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  // On iOS, only the scroll view's own insets move a focused field above the keyboard.
+  const usesScrollInsets = Platform.OS === 'ios' && layout === 'scroll' && !footer;
   return (
-    // Android draws edge to edge and does not resize the window for the keyboard, like iOS.
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
+    // Neither iOS nor edge-to-edge Android resizes the window for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!usesScrollInsets}
+      style={[styles.fill, { backgroundColor }]}
+    >
       <View style={[styles.fill, safeAreaPadding]}>
         {header}
         {layout === 'scroll' ? (
-          <ScrollView {...SCREEN_LIST_PROPS} contentContainerStyle={styles.content}>
+          <ScrollView
+            {...SCREEN_LIST_PROPS}
+            automaticallyAdjustKeyboardInsets={usesScrollInsets}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (

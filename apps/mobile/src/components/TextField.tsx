@@ -65,9 +65,14 @@ export function TextField({ suffix, error, ...inputProps }: TextFieldProps): Rea
       <AppText variant="small" tone="secondary">
         {inputProps.label}
       </AppText>
-      <InputBox {...inputProps} trailing={trailing} hasError={error !== undefined} />
+      <InputBox
+        {...inputProps}
+        accessibilityHint={error}
+        trailing={trailing}
+        hasError={error !== undefined}
+      />
       {error !== undefined && (
-        <AppText role="alert" variant="tag" tone="red">
+        <AppText role="alert" aria-live="polite" variant="tag" tone="red">
           {error}
         </AppText>
       )}

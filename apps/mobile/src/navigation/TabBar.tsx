@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
 import { Emoji, type EmojiName } from '@/components/Emoji';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
@@ -33,7 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            // VoiceOver has no trait for the `tab` role.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, isSelected && styles.selected]}
@@ -43,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               variant="tag"
               tone={isSelected ? 'green' : 'secondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {t(`tabs.${name}`)}
             </AppText>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, AccessibilityInfo } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -31,7 +31,12 @@ export function Flashcard({ studyCard, isRevealed, onReveal, onSwipe }: Flashcar
   const offsetX = useSharedValue(0);
   useEffect(() => angle.set(withTiming(isRevealed ? 180 : 0, { duration: FLIP_DURATION_MS })), [angle, isRevealed]);
 
-  const swipe = usePanGesture({
+  const answer = studyCard.card.back;
+useEffect(() => {
+if (isRevealed) AccessibilityInfo.announceForAccessibility(answer);
+}, [answer, isRevealed]);
+
+const swipe = usePanGesture({
     enabled: isRevealed,
     activeOffsetX: [-16, 16],
     failOffsetY: [-16, 16],
@@ -76,9 +81,7 @@ export function Flashcard({ studyCard, isRevealed, onReveal, onSwipe }: Flashcar
         {isRevealed && (
           <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>
             <CardFace studyCard={studyCard}>
-              <View aria-live="polite">
-                <CardAnswer studyCard={studyCard} />
-              </View>
+              <CardAnswer studyCard={studyCard} />
             </CardFace>
           </Animated.View>
         )}
