@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { createStylesHook } from '@/theme/createStylesHook';
 import { borderWidth, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -33,7 +33,12 @@ function ChoiceButtons<Value>({
         onPress={() => onChange(option.value)}
         style={[styles.choice, styles[shape], isSelected && styles.selected]}
       >
-        <AppText variant="label" tone={isSelected ? 'green' : 'secondary'} isCentered>
+        <AppText
+          variant="label"
+          tone={isSelected ? 'green' : 'secondary'}
+          isCentered
+          maxFontSizeMultiplier={shape === 'segment' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        >
           {option.label}
         </AppText>
       </Touchable>

@@ -5,7 +5,7 @@ import type { AccentName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius, spacing } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_FONT_SCALE } from './AppText';
 import { Emoji } from './Emoji';
 import { usePanelStyle } from './Panel';
 import { Column, Row } from './Stack';
@@ -42,6 +42,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
             variant={value.length > 5 ? 'heading' : 'title'}
             tone={accent}
             isCentered
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={styles.value}
           >
             {value}

@@ -79,15 +79,17 @@ export function MatchingGame({ studyCards, onAnswer, onFinish }: GameProps): Rea
           </Animated.View>
         ))}
       </ScrollView>
-      <Row
-        role="radiogroup"
-        aria-label={t('games.answers')}
-        gap="sm"
-        align="stretch"
-        style={styles.answers}
-      >
-        {answerCards.map((card) => renderTile('answer', card))}
-      </Row>
+      <ScrollView alwaysBounceVertical={false} style={styles.answerPanel}>
+        <Row
+          role="radiogroup"
+          aria-label={t('games.answers')}
+          gap="sm"
+          align="stretch"
+          style={styles.answers}
+        >
+          {answerCards.map((card) => renderTile('answer', card))}
+        </Row>
+      </ScrollView>
     </>
   );
 }
@@ -95,10 +97,12 @@ export function MatchingGame({ studyCards, onAnswer, onFinish }: GameProps): Rea
 const useStyles = createStylesHook((colors) => ({
   instruction: { paddingHorizontal: spacing.lg },
   questions: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  answers: {
-    flexWrap: 'wrap',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+  answers: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // Long answers in large type scroll, instead of pushing the questions off the screen.
+  answerPanel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '55%',
     borderTopWidth: borderWidth.side,
     borderColor: colors.border,
   },

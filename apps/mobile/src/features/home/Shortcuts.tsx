@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
 import { Emoji, type EmojiName } from '@/components/Emoji';
 import { TouchablePanel } from '@/components/Panel';
 import { Column, Row } from '@/components/Stack';
@@ -34,7 +34,7 @@ export function Shortcuts(): ReactElement {
           {row.map(({ emoji, label, onPress }) => (
             <TouchablePanel key={emoji} onPress={onPress} style={styles.tile}>
               <Emoji name={emoji} size={34} />
-              <AppText variant="label" isCentered>
+              <AppText variant="label" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {label}
               </AppText>
             </TouchablePanel>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Emoji, EmojiTile } from '@/components/Emoji';
@@ -38,7 +38,7 @@ function DayMarker({ localDate, status }: StreakDay): ReactElement {
       <AppText
         variant="tag"
         tone={status === 'pending' ? 'orange' : 'secondary'}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {formatDate(localDate, 'weekday')}
       </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
 import { Row } from '@/components/Stack';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -24,13 +24,18 @@ export function ComparisonView(props: VisualProps<'comparison'>): ReactElement {
         };
         return (
           <EntryBox key={title} accent={accent} isFlexible gap="xs">
-            <AppText variant={titleVariant} tone={accent} isCentered>
+            <AppText
+              variant={titleVariant}
+              tone={accent}
+              isCentered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
             {items.map((item, index) => (
               <View key={index} style={{ gap: 4 }}>
                 <View style={dividerStyle} />
-                <AppText variant="caption" isCentered>
+                <AppText variant="caption" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                   {item}
                 </AppText>
               </View>

@@ -2,7 +2,7 @@ import { sum } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { AppText, COMPACT_FONT_SCALE } from '@/components/AppText';
 import { Column, Row } from '@/components/Stack';
 import { fontSize, spacing } from '@/theme/tokens';
 
@@ -47,6 +47,7 @@ export function TableView(props: VisualProps<'table'>): ReactElement {
             key={index}
             variant="caption"
             tone="secondary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             style={[styles.cell, { flex: weights[index] }]}
           >
             {header}
@@ -62,6 +63,7 @@ export function TableView(props: VisualProps<'table'>): ReactElement {
                 key={index}
                 variant={index === 0 ? 'tag' : 'caption'}
                 tone={index === 0 ? accent : undefined}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 style={[styles.cell, { flex: weights[index] }]}
               >
                 {cell}
