@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, type ReactElement, type ReactNode, isValidElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useFormatters } from '@/i18n/formatters';
@@ -31,7 +31,7 @@ export function ListGroup({
       )}
       <View style={[usePanelStyle(), styles.panel]}>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View style={dividerStyle} />}
             {row}
           </Fragment>

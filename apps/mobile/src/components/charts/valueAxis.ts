@@ -10,13 +10,13 @@ export interface ValueAxis {
 const MAX_STEP_COUNT = 4;
 const STEP_FACTORS = [1, 2, 2.5, 5, 10];
 
-/** Returns an axis with round, whole-number ticks that covers `lowest` to `highest`. */
-export function buildValueAxis(lowest: number, highest: number): ValueAxis {
-  const minStep = Math.max(1, (highest - lowest) / MAX_STEP_COUNT);
+/** Returns an axis with round, whole-number ticks that covers `minValue` to `maxValue`. */
+export function buildValueAxis(minValue: number, maxValue: number): ValueAxis {
+  const minStep = Math.max(1, (maxValue - minValue) / MAX_STEP_COUNT);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const steps = STEP_FACTORS.map((factor) => factor * magnitude).filter(Number.isInteger);
   const step = Math.min(...steps.filter((candidate) => candidate >= minStep));
-  const min = Math.floor(lowest / step) * step;
-  const max = Math.max(min + step, Math.ceil(highest / step) * step);
+  const min = Math.floor(minValue / step) * step;
+  const max = Math.max(min + step, Math.ceil(maxValue / step) * step);
   return { min, max, ticks: range(min, max + step, step) };
 }

@@ -1,8 +1,8 @@
-import { inArray } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 
 import type { ContentPage } from '@/api/types';
 import type { QueryRunner } from '@/database/database';
+import { isAmong } from '@/database/isAmong';
 import * as schema from '@/database/schema/content';
 import { defineStoredValue } from '@/database/storedValue';
 import { upsertRows } from '@/database/upsertRows';
@@ -46,7 +46,7 @@ export async function saveContentPage(
     const table = CONTENT_TABLES[kind];
     const removedIds = removedByKind[kind]?.map((record) => record.id);
     if (since === 0) await tx.delete(table);
-    else if (removedIds) await tx.delete(table).where(inArray(table.id, removedIds));
+    else if (removedIds) await tx.delete(table).where(isAmong(table.id, removedIds));
     await upsertRows(tx, table, rowsByKind[kind]);
   }
   await storedContentCursor.save(tx, { epoch: page.epoch, version: page.version });

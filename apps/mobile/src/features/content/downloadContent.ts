@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type { ContentPage } from '@/api/types';
 import type { Database } from '@/database/database';
@@ -6,7 +7,7 @@ import { saveContentPage, storedContentCursor } from './contentStorage';
 
 async function fetchContentPage(api: ApiClient, since: number): Promise<ContentPage> {
   const { data, response } = await api.GET('/content', { params: { query: { since } } });
-  if (!data) throw new Error(`GET /content?since=${since} returned status ${response.status}.`);
+  if (!data) throw new ApiError(`GET /content?since=${since}`, response);
   // openapi-fetch's response type widens tuples, such as a map position, to arrays.
   return data as ContentPage;
 }

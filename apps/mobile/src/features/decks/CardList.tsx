@@ -14,7 +14,7 @@ import { spacing } from '@/theme/tokens';
 
 import type { CardStatus, CardSummary } from './cardSummaries';
 
-export const STATUS_ACCENTS: Record<CardStatus, AccentName> = {
+const STATUS_ACCENTS: Record<CardStatus, AccentName> = {
   new: 'blue',
   learning: 'orange',
   learned: 'green',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { SCREEN_LIST_PROPS } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import type { Subject } from '@/database/schema/content';
-import type { DeckProgress } from '@/features/scheduling/studyOverview';
+import { type DeckProgress, listSubjects } from '@/features/scheduling/studyOverview';
 import { useFormatters } from '@/i18n/formatters';
 import { spacing } from '@/theme/tokens';
 
@@ -62,7 +61,7 @@ function SubjectSection({
 export function SubjectList({ decks }: { decks: DeckProgress[] }): ReactElement {
   const { t } = useTranslation();
   const [subjectId, setSubjectId] = useState<string | null>(null);
-  const subjects = uniqBy(decks, (deck) => deck.subjectId).map((deck) => deck.subject);
+  const subjects = listSubjects(decks);
   const selectedSubject = subjects.find((subject) => subject.id === subjectId);
   const options = [
     { value: null, label: t('common.all') },

@@ -14,10 +14,11 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Row } from '@/components/Stack';
 import { type Stat, StatTiles } from '@/components/StatTiles';
 import { EarnedBadges } from '@/features/badges/EarnedBadges';
+import { countCorrectAnswers } from '@/features/study-time/answerCounts';
 import { formatClock, useFormatters } from '@/i18n/formatters';
 
 import { CardPreviewList } from './CardPreviewList';
-import { countCorrectAnswers, countStars, type GameAnswer, STAR_THRESHOLDS } from './gameScore';
+import { countStars, type GameAnswer, STAR_THRESHOLDS } from './gameScore';
 
 const STAR_SIZE = 40;
 

@@ -5,11 +5,11 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CardStepLayout } from '@/components/CardStepLayout';
 import { FadeIn } from '@/components/FadeIn';
 import { Column } from '@/components/Stack';
 import { Flashcard } from '@/features/content/Flashcard';
 import type { StudyCard } from '@/features/content/studyCards';
-import { spacing } from '@/theme/tokens';
 import { playResultHaptic } from '@/utils/haptics';
 
 import { FeedbackMotion } from './FeedbackMotion';
@@ -53,7 +53,7 @@ function RecallStep({
   }
 
   return (
-    <Column isFlexible gap="sm" style={styles.step}>
+    <CardStepLayout>
       {timeLimitMs !== undefined && (
         <Column justify="center" style={styles.timer}>
           {phase === 'question' ? (
@@ -65,7 +65,7 @@ function RecallStep({
           )}
         </Column>
       )}
-      <FadeIn style={styles.card}>
+      <FadeIn style={styles.fill}>
         <FeedbackMotion isCorrect={phase === 'timeout' ? false : null} style={styles.fill}>
           <Flashcard
             studyCard={studyCard}
@@ -101,7 +101,7 @@ function RecallStep({
           />
         </ActionRow>
       )}
-    </Column>
+    </CardStepLayout>
   );
 }
 
@@ -126,8 +126,6 @@ export function RecallGame({
 }
 
 const styles = StyleSheet.create({
-  step: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, overflow: 'hidden' },
   timer: { minHeight: 32 },
-  card: { flex: 1, marginBottom: spacing.xs },
   fill: { flex: 1 },
 });

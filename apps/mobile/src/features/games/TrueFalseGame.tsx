@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CardStepLayout } from '@/components/CardStepLayout';
 import { FadeIn } from '@/components/FadeIn';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
@@ -73,7 +74,7 @@ function StatementStep({ statement, onAnswer, onContinue }: StatementStepProps):
   }
 
   return (
-    <Column isFlexible gap="md" style={styles.step}>
+    <CardStepLayout>
       <FadeIn style={styles.fill}>
         <FeedbackMotion isCorrect={isCorrect} style={styles.fill}>
           <CardFace studyCard={statement.studyCard}>
@@ -111,7 +112,7 @@ function StatementStep({ statement, onAnswer, onContinue }: StatementStepProps):
           <Button label={t('common.continue')} isFlexible onPress={onContinue} />
         </ActionRow>
       )}
-    </Column>
+    </CardStepLayout>
   );
 }
 
@@ -123,7 +124,6 @@ export function TrueFalseGame({ studyCards, onAnswer, onFinish }: GameProps): Re
 }
 
 const styles = StyleSheet.create({
-  step: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, overflow: 'hidden' },
   fill: { flex: 1 },
   verdict: { padding: spacing.md },
 });

@@ -10,10 +10,6 @@ export interface GameAnswer {
 /** The share of a round's cards that each star needs. */
 export const STAR_THRESHOLDS = [0.3, 0.6, 0.9];
 
-export function countCorrectAnswers(answers: GameAnswer[]): number {
-  return answers.filter((answer) => answer.isCorrect).length;
-}
-
 /** Counts the correct answers since the last mistake. */
 export function countCombo(answers: GameAnswer[]): number {
   return takeRightWhile(answers, (answer) => answer.isCorrect).length;

@@ -2,6 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Level } from '@/api/types';
 import type { QueryRunner } from '@/database/database';
+import { isAmong } from '@/database/isAmong';
 import { cards, decks } from '@/database/schema/content';
 import { cardStates } from '@/database/schema/progress';
 import { loadStudyCards, type StudyCard } from '@/features/content/studyCards';
@@ -46,5 +47,5 @@ export async function loadRoundCards(
   random: RandomSource,
 ): Promise<StudyCard[]> {
   const cardIds = await loadCandidateIds(db, level, source);
-  return selectRoundCards(mode, await loadStudyCards(db, inArray(cards.id, cardIds)), random);
+  return selectRoundCards(mode, await loadStudyCards(db, isAmong(cards.id, cardIds)), random);
 }

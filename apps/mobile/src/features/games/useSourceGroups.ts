@@ -1,7 +1,6 @@
-import { uniqBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 
-import type { DeckProgress } from '@/features/scheduling/studyOverview';
+import { type DeckProgress, listSubjects } from '@/features/scheduling/studyOverview';
 
 import type { CardSource } from './gameModes';
 
@@ -20,10 +19,7 @@ export interface SourceGroup {
 /** Returns the sources that span all subjects, then each subject with its decks. */
 export function useSourceGroups(decks: DeckProgress[]): [SourceGroup, ...SourceGroup[]] {
   const { t } = useTranslation();
-  const subjects = uniqBy(
-    decks.map((deck) => deck.subject),
-    (subject) => subject.id,
-  );
+
   return [
     {
       label: t('games.mixed'),
@@ -43,7 +39,7 @@ export function useSourceGroups(decks: DeckProgress[]): [SourceGroup, ...SourceG
         },
       ],
     },
-    ...subjects.map(({ id, name, icon }): SourceGroup => ({
+    ...listSubjects(decks).map(({ id, name, icon }): SourceGroup => ({
       label: name,
       options: [
         {

@@ -26,7 +26,7 @@ function MockExamRow({ exam }: { exam: ScoredMockExam }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useLocalMutation(deleteMockExam);
+  const deleteMutation = useLocalMutation(deleteMockExam);
   const date = formatDate(exam.takenOn);
   return (
     <Row gap="xs" style={{ paddingVertical: spacing.sm, marginRight: -spacing.sm }}>
@@ -52,8 +52,8 @@ function MockExamRow({ exam }: { exam: ScoredMockExam }): ReactElement {
           title={t('mockExams.deleteTitle')}
           message={t('mockExams.deleteMessage', { date })}
           confirmLabel={t('mockExams.delete')}
-          isBusy={deletion.isPending}
-          onConfirm={() => deletion.mutate(exam.id)}
+          isBusy={deleteMutation.isPending}
+          onConfirm={() => deleteMutation.mutate(exam.id)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -18,11 +18,11 @@ export function SaveMockExamButton({ level, nets }: { level: Level; nets: Nets }
   const { t } = useTranslation();
   const { DateTimePicker, generateId } = useRuntime().services;
   const [openedAt, setOpenedAt] = useState<Date | null>(null);
-  const saving = useLocalMutation(saveMockExam);
+  const saveMutation = useLocalMutation(saveMockExam);
 
   function saveOnDate(date: Date): void {
     setOpenedAt(null);
-    saving.mutate(
+    saveMutation.mutate(
       { id: generateId(), takenOn: toLocalDate(date), level, ...nets },
       { onSuccess: () => showToast(t('mockExams.saved')) },
     );

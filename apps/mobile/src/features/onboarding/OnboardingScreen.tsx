@@ -31,7 +31,7 @@ export function OnboardingScreen(): ReactElement {
   const [time, setTime] = useState(DEFAULT_REMINDER_TIME);
   const [isReminderOn, setIsReminderOn] = useState(false);
 
-  const completion = useMutation({
+  const completeMutation = useMutation({
     async mutationFn() {
       const { updateProfile, updatePreferences } = settingsStore.getState();
       await updateProfile({ level, examDate, reminderTime: isReminderOn ? time : null });
@@ -114,8 +114,8 @@ export function OnboardingScreen(): ReactElement {
           pose="standing"
           action={{
             label: t('onboarding.start'),
-            isBusy: completion.isPending,
-            onPress: completion.mutate,
+            isBusy: completeMutation.isPending,
+            onPress: completeMutation.mutate,
           }}
         >
           <Disclaimer />

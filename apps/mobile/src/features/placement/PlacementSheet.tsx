@@ -13,6 +13,7 @@ import {
   findAdditionalNets,
   isReachable,
   SCORE_DIGITS,
+  TESTS,
 } from '@/features/score/score';
 import { useFormatters } from '@/i18n/formatters';
 import { spacing } from '@/theme/tokens';
@@ -39,7 +40,7 @@ function DistanceNotice({ row, estimate: { coefficients, nets } }: RowProps): Re
   if (!isReachable(coefficients, row.minScore)) {
     return <Notice emoji="warning" accent="orange" message={t('placement.outOfReach')} />;
   }
-  const options = (['aptitude', 'culture'] as const).flatMap((test) => {
+  const options = TESTS.flatMap((test) => {
     const additionalNets = findAdditionalNets(coefficients, nets, `${test}Net`, row.minScore);
     return additionalNets === null
       ? []

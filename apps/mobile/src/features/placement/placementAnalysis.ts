@@ -2,13 +2,14 @@ import { memoize } from 'es-toolkit/function';
 import { range, sumBy } from 'es-toolkit/math';
 
 import type { PlacementRow } from '@/database/schema/content';
+import { MAX_SCORE } from '@/features/score/score';
 import { createSearchMatcher } from '@/utils/turkishText';
 
 export const PAGE_SIZE = 50;
 export const BIN_WIDTH = 2.5;
 const TARGET_COUNT = 3;
 const TOP_TITLE_COUNT = 3;
-const MAX_SCORE = 100;
+
 /** The histogram starts at a multiple of this, so that its axis has round labels. */
 export const AXIS_STEP = 10;
 

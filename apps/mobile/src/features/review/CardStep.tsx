@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { CardStepLayout } from '@/components/CardStepLayout';
 import { IconButton } from '@/components/IconButton';
 import { Panel } from '@/components/Panel';
-import { Column } from '@/components/Stack';
 import type { Rating } from '@/database/schema/progress';
 import { Flashcard } from '@/features/content/Flashcard';
 import { LEARNING_STEP_MS } from '@/features/scheduling/scheduler';
@@ -42,7 +42,7 @@ export function CardStep({ step, onReveal, onRate }: CardStepProps): ReactElemen
   }
 
   return (
-    <Column isFlexible gap="md" style={styles.container}>
+    <CardStepLayout>
       <Flashcard
         studyCard={studyCard}
         isRevealed={isRevealed}
@@ -78,12 +78,11 @@ export function CardStep({ step, onReveal, onRate }: CardStepProps): ReactElemen
           <Button label={t('review.showAnswer')} isFlexible onPress={onReveal} />
         </ActionRow>
       )}
-    </Column>
+    </CardStepLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, overflow: 'hidden' },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton';
 import { ErrorView, LoadingView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { StudyHeader } from '@/components/ScreenHeader';
+import { countCorrectAnswers } from '@/features/study-time/answerCounts';
 import { useSyncPause } from '@/features/sync/useSyncPause';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAndroidBack } from '@/utils/useAndroidBack';
@@ -41,7 +42,7 @@ export function ReviewScreen({ route, navigation }: RootScreenProps<'Review'>): 
     );
   }
 
-  const completedCount = answers.filter((answer) => answer.isCorrect).length;
+  const completedCount = countCorrectAnswers(answers);
   const header = (
     <StudyHeader
       completedCount={completedCount}

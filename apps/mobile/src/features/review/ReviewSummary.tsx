@@ -12,6 +12,7 @@ import { type Stat, StatTiles } from '@/components/StatTiles';
 import { EarnedBadges } from '@/features/badges/EarnedBadges';
 import { useStudyOverview } from '@/features/scheduling/queries';
 import { countAvailableNewCards } from '@/features/scheduling/studyOverview';
+import { countCorrectAnswers } from '@/features/study-time/answerCounts';
 import type { StudyRecorder } from '@/features/study-time/studyRecorder';
 import { useFormatters } from '@/i18n/formatters';
 import { spacing } from '@/theme/tokens';
@@ -26,7 +27,7 @@ interface ReviewSummaryProps {
 }
 
 /** Says what is left today or, when nothing is, what tomorrow brings. */
-function useOutlook(): { title: string; message?: string } {
+function useSummaryText(): { title: string; message?: string } {
   const { t } = useTranslation();
   const { data: overview } = useStudyOverview();
   const { data: tomorrowCount } = useTomorrowsDueCount();
@@ -55,7 +56,7 @@ export function ReviewSummary({ answers, recorder, undoButton }: ReviewSummaryPr
   const { t } = useTranslation();
   const { formatNumber, formatDuration, formatPercent } = useFormatters();
   const navigation = useNavigation();
-  const outlook = useOutlook();
+  const summaryText = useSummaryText();
   const footer = <Button label={t('common.continue')} onPress={navigation.goBack} />;
   if (answers.length === 0) {
     return (
@@ -66,7 +67,7 @@ export function ReviewSummary({ answers, recorder, undoButton }: ReviewSummaryPr
   }
 
   const cardCount = uniqBy(answers, (answer) => answer.cardId).length;
-  const accuracy = answers.filter((answer) => answer.isCorrect).length / answers.length;
+  const accuracy = countCorrectAnswers(answers) / answers.length;
   const stats: Stat[] = [
     {
       label: t('review.cards'),
@@ -94,7 +95,7 @@ export function ReviewSummary({ answers, recorder, undoButton }: ReviewSummaryPr
   );
   return (
     <Screen header={header} footer={footer}>
-      <MessageView pose="celebrating" {...outlook} />
+      <MessageView pose="celebrating" {...summaryText} />
       <FadeIn index={1}>
         <StatTiles stats={stats} />
       </FadeIn>

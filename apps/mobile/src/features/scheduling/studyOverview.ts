@@ -1,5 +1,5 @@
 import { count, eq } from 'drizzle-orm';
-import { countBy } from 'es-toolkit/array';
+import { countBy, uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import type { QueryRunner } from '@/database/database';
@@ -34,6 +34,11 @@ export interface StudyOverview {
   waitingCount: number;
   startedTodayCount: number;
   newCardAllowance: number;
+}
+
+/** Returns the subjects of `deckList`, in its order. */
+export function listSubjects(deckList: { subject: Subject }[]): Subject[] {
+  return uniqBy(deckList, ({ subject }) => subject.id).map(({ subject }) => subject);
 }
 
 /** Returns the new cards that `deckList` can still offer, ignoring the daily limit. */

@@ -11,9 +11,8 @@ import { useProfile } from '@/features/settings/useSettings';
 import { useFormatters } from '@/i18n/formatters';
 
 import { parseTestInput, QUESTION_COUNT, type TestInput } from './netInput';
+import { TESTS } from './score';
 import type { Calculator } from './useCalculator';
-
-const TESTS = ['aptitude', 'culture'] as const;
 
 function TestFields({
   test,

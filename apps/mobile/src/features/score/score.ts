@@ -11,14 +11,17 @@ export interface Nets {
 
 export type Weights = Pick<ScoreCoefficients, 'base' | 'aptitudeWeight' | 'cultureWeight'>;
 
+export const TESTS = ['aptitude', 'culture'] as const;
 export const SCORE_DIGITS = 3;
+const MIN_SCORE = 40;
+export const MAX_SCORE = 100;
 
 export function estimateScore(
   { base, aptitudeWeight, cultureWeight }: Weights,
   nets: Nets,
 ): number {
   const score = base + aptitudeWeight * nets.aptitudeNet + cultureWeight * nets.cultureNet;
-  return round(clamp(score, 40, 100), SCORE_DIGITS);
+  return round(clamp(score, MIN_SCORE, MAX_SCORE), SCORE_DIGITS);
 }
 
 /** ÖSYM issues a score only when both nets are at least 1. */

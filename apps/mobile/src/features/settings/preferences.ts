@@ -1,8 +1,9 @@
 import { defineStoredValue } from '@/database/storedValue';
+import type { Language } from '@/i18n/i18n';
 
 /** The settings that stay on this device. */
 export interface Preferences {
-  language: 'auto' | 'tr' | 'en';
+  language: Language | 'auto';
   isOnboardingComplete: boolean;
   isRatingHintDismissed: boolean;
 }

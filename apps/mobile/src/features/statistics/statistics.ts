@@ -1,10 +1,11 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { range, sum, sumBy } from 'es-toolkit/math';
 
 import type { QueryRunner } from '@/database/database';
 import type { Subject } from '@/database/schema/content';
 import { type ForgottenCard, loadForgottenCards } from '@/features/games/forgottenCards';
 import { loadCardsDueBefore } from '@/features/scheduling/dueCards';
+import { listSubjects } from '@/features/scheduling/studyOverview';
 import type { Profile } from '@/features/settings/profile';
 import { loadDailyStudySeconds } from '@/features/study-time/studySessions';
 import {
@@ -70,7 +71,7 @@ function countByPeriod(instants: number[], periodStarts: number[]): DatedValue[]
 }
 
 function sumBySubject(deckTotals: DeckTotals[]): Statistics['subjectTotals'] {
-  return uniqBy(deckTotals, ({ subject }) => subject.id).map(({ subject }) => {
+  return listSubjects(deckTotals).map((subject) => {
     const subjectDecks = deckTotals.filter((totals) => totals.subject.id === subject.id);
     return {
       subject,

@@ -24,7 +24,7 @@ export function getTurn(fromDirection: number, toDirection: number): number {
   return Math.atan2(Math.sin(difference), Math.cos(difference));
 }
 
-export function getDistance(start: Point, end: Point): number {
+function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 

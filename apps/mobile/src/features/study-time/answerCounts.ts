@@ -1,0 +1,3 @@
+export function countCorrectAnswers(answers: { isCorrect: boolean }[]): number {
+  return answers.filter((answer) => answer.isCorrect).length;
+}
