@@ -1,4 +1,4 @@
-import type { AudioPlayer, AudioSource, AudioStatus } from '@/services/mediaServices';
+import type { AudioPlayer, AudioSource, AudioStatus } from '@/services/types';
 
 /** Makes no sound. A test calls `emitStatus` for what a real player would report. */
 export class FakeAudioPlayer implements AudioPlayer {

@@ -1,4 +1,5 @@
-import type { HomeWidget, WidgetSource } from '@/features/widget/types';
+import type { WidgetSource } from '@/features/widget/types';
+import type { HomeWidget } from '@/services/types';
 
 /** Keeps the latest source instead of drawing a widget. */
 export class FakeHomeWidget implements HomeWidget {

@@ -1,4 +1,4 @@
-import type { CachedFile, DownloadRequest, MediaCache } from '@/services/mediaServices';
+import type { CachedFile, DownloadRequest, MediaCache } from '@/services/types';
 
 /** Keeps downloads in memory, as object URLs, until the page reloads. */
 export class FakeMediaCache implements MediaCache {

@@ -2,23 +2,28 @@ import type {
   PhaseNotification,
   PhaseNotificationPermission,
   PhaseNotifications,
-} from '@/services/mediaServices';
+} from '@/services/types';
+
+import { FakeNotificationTapSource } from './FakeNotificationTapSource';
 
 /** Records the schedule, and grants the permission when it is requested. */
-export class FakePhaseNotifications implements PhaseNotifications {
-  permission: PhaseNotificationPermission = 'undetermined';
+export class FakePhaseNotifications
+  extends FakeNotificationTapSource
+  implements PhaseNotifications
+{
+  currentPermission: PhaseNotificationPermission = 'undetermined';
   scheduled: PhaseNotification[] = [];
 
   async getPermission(): Promise<PhaseNotificationPermission> {
-    return this.permission;
+    return this.currentPermission;
   }
 
   async requestPermission(): Promise<void> {
-    if (this.permission === 'undetermined') this.permission = 'granted';
+    if (this.currentPermission === 'undetermined') this.currentPermission = 'granted';
   }
 
   async openSystemSettings(): Promise<void> {
-    this.permission = 'granted';
+    this.currentPermission = 'granted';
   }
 
   async replaceScheduled(notifications: PhaseNotification[]): Promise<void> {

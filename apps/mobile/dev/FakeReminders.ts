@@ -1,13 +1,14 @@
-import type { ReminderPermission, Reminders } from '@/features/reminder/types';
+import type { NotificationPermission, Reminders } from '@/services/types';
+
+import { FakeNotificationTapSource } from './FakeNotificationTapSource';
 
 /** Records calls instead of scheduling. Tests set the public fields to stand in for the system. */
-export class FakeReminders implements Reminders {
+export class FakeReminders extends FakeNotificationTapSource implements Reminders {
   readonly calls: string[] = [];
   scheduledTime: string | null = null;
-  currentPermission: ReminderPermission = 'undetermined';
+  currentPermission: NotificationPermission = 'undetermined';
   /** The permission that the system prompt results in. */
-  promptResult: ReminderPermission = 'granted';
-  private readonly tapListeners = new Set<() => void>();
+  promptResult: NotificationPermission = 'granted';
 
   async schedule(time: string): Promise<void> {
     this.calls.push(`schedule ${time}`);
@@ -19,11 +20,11 @@ export class FakeReminders implements Reminders {
     this.scheduledTime = null;
   }
 
-  async permission(): Promise<ReminderPermission> {
+  async permission(): Promise<NotificationPermission> {
     return this.currentPermission;
   }
 
-  async requestPermission(): Promise<ReminderPermission> {
+  async requestPermission(): Promise<NotificationPermission> {
     this.calls.push('requestPermission');
     if (this.currentPermission === 'undetermined') this.currentPermission = this.promptResult;
     return this.currentPermission;
@@ -31,14 +32,5 @@ export class FakeReminders implements Reminders {
 
   async openSystemSettings(): Promise<void> {
     this.calls.push('openSystemSettings');
-  }
-
-  subscribeToTaps(listener: () => void): () => void {
-    this.tapListeners.add(listener);
-    return () => this.tapListeners.delete(listener);
-  }
-
-  emitTap(): void {
-    this.tapListeners.forEach((listener) => listener());
   }
 }

@@ -5,9 +5,9 @@ import { once } from 'es-toolkit/function';
 import { randomUUID } from 'expo-crypto';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { browserTokenStore } from './browserTokenStore';
+import { createBrowserTokenStore } from './browserTokenStore';
 import { exposeDevTools } from './devTools';
-import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
+import { FakeGoogleSignIn } from './FakeGoogleSignIn';
 import { FakeHomeWidget } from './FakeHomeWidget';
 import { FakeMediaCache } from './FakeMediaCache';
 import { FakePhaseNotifications } from './FakePhaseNotifications';
@@ -23,8 +23,8 @@ export function createBrowserServices(): Services {
   return {
     ...fakes,
     apiUrl: localStorage.getItem('apiUrl') ?? `http://${location.hostname}:8000`,
-    googleSignIn: createFakeGoogleSignIn(() => localStorage.getItem('googleSubject')),
-    tokenStore: browserTokenStore,
+    googleSignIn: new FakeGoogleSignIn(() => localStorage.getItem('googleSubject')),
+    tokenStore: createBrowserTokenStore(),
     openSqlite,
     generateId: randomUUID,
     DateTimePicker: BrowserDateTimePicker,

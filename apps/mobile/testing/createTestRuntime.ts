@@ -6,12 +6,12 @@ import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 
 import { FakeAudioPlayer } from '../dev/FakeAudioPlayer';
-import { createFakeGoogleSignIn } from '../dev/fakeGoogleSignIn';
+import { FakeGoogleSignIn } from '../dev/FakeGoogleSignIn';
 import { FakeHomeWidget } from '../dev/FakeHomeWidget';
 import { FakeMediaCache } from '../dev/FakeMediaCache';
 import { FakePhaseNotifications } from '../dev/FakePhaseNotifications';
 import { FakeReminders } from '../dev/FakeReminders';
-import { createFakeTokenStore } from '../dev/fakeTokenStore';
+import { FakeTokenStore } from '../dev/FakeTokenStore';
 
 import { buildContentPage } from './factories';
 import { openNodeSqlite } from './nodeSqlite';
@@ -20,8 +20,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   const connection = openNodeSqlite();
   return {
     apiUrl: 'http://127.0.0.1:8000',
-    googleSignIn: createFakeGoogleSignIn(),
-    tokenStore: createFakeTokenStore(),
+    googleSignIn: new FakeGoogleSignIn(),
+    tokenStore: new FakeTokenStore(),
     openSqlite: async () => connection,
     generateId: randomUUID,
     reminders: new FakeReminders(),

@@ -21,7 +21,7 @@ import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 import type { Services } from '@/services/types';
 import { createTestServices } from '@testing/createTestRuntime';
 
-import { createFakeGoogleSignIn } from '../../dev/fakeGoogleSignIn';
+import { FakeGoogleSignIn } from '../../dev/FakeGoogleSignIn';
 
 import { API_URL } from './addresses';
 
@@ -40,7 +40,7 @@ export class Device {
   private readonly services: Services;
 
   private constructor(apiUrl: string) {
-    const googleSignIn = createFakeGoogleSignIn(() => this.subject);
+    const googleSignIn = new FakeGoogleSignIn(() => this.subject);
     this.services = createTestServices({ apiUrl, googleSignIn });
   }
 

@@ -1,4 +1,4 @@
-import type { ReminderPermission } from '../../src/features/reminder/types';
+import type { NotificationPermission } from '../../src/services/types';
 
 import type { AppDriver } from './app';
 
@@ -7,7 +7,7 @@ export function getReminderSwitch(app: AppDriver) {
 }
 
 /** Turns the reminder on in Settings, and answers the system prompt with `promptResult`. */
-export async function turnOnReminder(app: AppDriver, promptResult: ReminderPermission) {
+export async function turnOnReminder(app: AppDriver, promptResult: NotificationPermission) {
   await app.page.evaluate((value) => (window.fakes.reminders.promptResult = value), promptResult);
   await app.openTab('Settings');
   await getReminderSwitch(app).click();

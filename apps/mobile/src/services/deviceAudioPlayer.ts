@@ -5,7 +5,7 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 
-import type { AudioPlayer, AudioStatus } from './mediaServices';
+import type { AudioPlayer, AudioStatus } from './types';
 
 const STATUS_INTERVAL_MS = 200;
 const LOCK_SCREEN_OPTIONS = { showSeekBackward: true, showSeekForward: true };

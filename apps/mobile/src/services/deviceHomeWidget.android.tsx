@@ -4,13 +4,15 @@ import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-and
 
 import { DEFAULT_PROFILE } from '@/features/settings/profile';
 import { AndroidWidget } from '@/features/widget/AndroidWidget';
-import type { HomeWidget, WidgetSource } from '@/features/widget/types';
+import type { WidgetSource } from '@/features/widget/types';
 import {
   buildPlaceholderContent,
   buildWidgetContent,
   WIDGET_NAME,
 } from '@/features/widget/widgetContent';
 import { i18n } from '@/i18n/i18n';
+
+import type { HomeWidget } from './types';
 
 /** The background task reads this copy, so it never opens a second connection to the app's data. */
 const SOURCE_KEY = 'widgetSource';

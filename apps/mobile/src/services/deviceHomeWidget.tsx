@@ -1,10 +1,11 @@
 // The iOS implementation. Metro bundles deviceHomeWidget.android.tsx for Android instead.
-import type { HomeWidget } from '@/features/widget/types';
 import {
   buildWidgetContent,
   buildWidgetTimeline,
   WIDGET_NAME,
 } from '@/features/widget/widgetContent';
+
+import type { HomeWidget } from './types';
 
 export function createDeviceHomeWidget(): HomeWidget {
   return {

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { deviceMediaCache } from './deviceMediaCache';
+import { createDeviceMediaCache } from './deviceMediaCache';
 
-const { downloadFile, listFiles, removeFile } = deviceMediaCache;
+const { downloadFile, listFiles, removeFile } = createDeviceMediaCache();
 
 /** Downloads through a transfer that writes 4 bytes and then calls `finishTransfer`. */
 function downloadSong(finishTransfer = (_options) => {}, onProgress = jest.fn()) {

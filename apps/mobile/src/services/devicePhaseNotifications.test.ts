@@ -1,14 +1,16 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 
-import { devicePhaseNotifications } from './devicePhaseNotifications';
+import { createDevicePhaseNotifications } from './devicePhaseNotifications';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { DENIED: 'denied' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   cancelScheduledNotificationAsync: jest.fn(),
   getExactAlarmPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestExactAlarmPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -17,7 +19,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const { getPermission, requestPermission, openSystemSettings, replaceScheduled } =
-  devicePhaseNotifications;
+  createDevicePhaseNotifications();
 const buildNotification = (phase, delayMs) => ({
   phase,
   endsAt: Date.now() + delayMs,
@@ -48,7 +50,7 @@ beforeEach(() => {
 it('schedules a date trigger on its own channel', async () => {
   const notification = buildNotification('focus', 60_000);
 
-  await replaceScheduled([notification], 'Focus mode');
+  await replaceScheduled([notification]);
 
   const [channelId] = Notifications.setNotificationChannelAsync.mock.calls[0];
   expect([...requestsById.values()]).toMatchObject([
@@ -60,7 +62,7 @@ it('schedules a date trigger on its own channel', async () => {
 });
 
 it('skips a phase that has ended', async () => {
-  await replaceScheduled([buildNotification('focus', -1), buildNotification('break', 60_000)], '');
+  await replaceScheduled([buildNotification('focus', -1), buildNotification('break', 60_000)]);
 
   expect([...requestsById.keys()]).toEqual(['break-phase-end']);
 });
@@ -68,22 +70,19 @@ it('skips a phase that has ended', async () => {
 it('leaves other notifications scheduled', async () => {
   requestsById.set('daily-reminder', {});
 
-  await replaceScheduled([], '');
+  await replaceScheduled([]);
 
   expect([...requestsById.keys()]).toEqual(['daily-reminder']);
 });
 
 it('applies overlapping replacements in order', async () => {
-  await Promise.all([
-    replaceScheduled([buildNotification('focus', 60_000)], ''),
-    replaceScheduled([], ''),
-  ]);
+  await Promise.all([replaceScheduled([buildNotification('focus', 60_000)]), replaceScheduled([])]);
 
   expect(requestsById.size).toBe(0);
 });
 
 it('creates the channel before it requests the permission', async () => {
-  await requestPermission('Focus mode');
+  await requestPermission();
 
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
@@ -99,6 +98,15 @@ it.each([
   setPermissions(permission, isExact);
 
   expect(await getPermission()).toBe(expected);
+});
+
+it('reports a blocked Android channel as denied', async () => {
+  setPermissions({ granted: true }, true);
+  Notifications.getNotificationChannelAsync.mockResolvedValue({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  expect(await getPermission()).toBe('denied');
 });
 
 it('opens the app settings when notifications are denied', async () => {

@@ -1,21 +1,18 @@
 import { Mutex } from 'async-mutex';
 import { openSettings } from 'expo-linking';
 import {
-  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
-  getNotificationChannelAsync,
-  getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
-  setNotificationHandler,
 } from 'expo-notifications';
 
-import type { ReminderPermission, Reminders } from '@/features/reminder/types';
 import { i18n } from '@/i18n/i18n';
+
+import { getChannelPermission, subscribeToNotificationTaps } from './deviceNotifications';
+import type { Reminders } from './types';
 
 /** Both platforms replace a scheduled notification that has the same identifier. */
 const NOTIFICATION_ID = 'daily-reminder';
@@ -29,27 +26,7 @@ async function ensureChannel(): Promise<void> {
   });
 }
 
-async function getPermission(): Promise<ReminderPermission> {
-  const { status, granted, canAskAgain } = await getPermissionsAsync();
-  // Android 13 reports the status `denied` before its first prompt, so `canAskAgain` decides.
-  if (!granted) return canAskAgain ? 'undetermined' : 'denied';
-  // Android can block the app's notifications, or this channel, while the permission is granted.
-  const channel = await getNotificationChannelAsync(CHANNEL_ID);
-  const isBlocked =
-    status === PermissionStatus.DENIED || channel?.importance === AndroidImportance.NONE;
-  return isBlocked ? 'denied' : 'granted';
-}
-
-/** Also sets the app's one notification handler, which shows every notification in the foreground. */
 export function createDeviceReminders(): Reminders {
-  setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
   // `schedule` makes two native calls, and a later `cancel` must not run between them.
   const mutex = new Mutex();
   return {
@@ -72,19 +49,14 @@ export function createDeviceReminders(): Reminders {
         });
       }),
     cancel: () => mutex.runExclusive(() => cancelScheduledNotificationAsync(NOTIFICATION_ID)),
-    permission: getPermission,
+    permission: () => getChannelPermission(CHANNEL_ID),
     async requestPermission() {
       // Android 13 shows its prompt only once the app has a channel.
       await ensureChannel();
       await requestPermissionsAsync();
-      return getPermission();
+      return getChannelPermission(CHANNEL_ID);
     },
     openSystemSettings: openSettings,
-    subscribeToTaps(listener) {
-      const subscription = addNotificationResponseReceivedListener(({ notification }) => {
-        if (notification.request.identifier === NOTIFICATION_ID) listener();
-      });
-      return () => subscription.remove();
-    },
+    subscribeToTaps: (listener) => subscribeToNotificationTaps([NOTIFICATION_ID], listener),
   };
 }

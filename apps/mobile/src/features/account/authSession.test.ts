@@ -1,4 +1,4 @@
-import { createFakeTokenStore } from '../../../dev/fakeTokenStore';
+import { FakeTokenStore } from '../../../dev/FakeTokenStore';
 
 import { loadAuthSession, saveAuthSession } from './authSession';
 
@@ -8,7 +8,7 @@ it.each([
   ['a reinstalled app', undefined],
   ["another account's data", 'account-2'],
 ])('ignores a stored session that is found with %s', async (_name, ownerId) => {
-  const tokenStore = createFakeTokenStore();
+  const tokenStore = new FakeTokenStore();
   await saveAuthSession(tokenStore, SESSION);
 
   expect(await loadAuthSession(tokenStore, ownerId)).toBeNull();

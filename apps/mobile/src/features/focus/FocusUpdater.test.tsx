@@ -22,7 +22,7 @@ async function launchWithRun(startedAt) {
     await runtime.database.write((tx) => applyFocusAction(tx, action, now, generateId));
     await act(() => invalidateLocalQueries(queryClient));
   };
-  await phaseNotifications.requestPermission('Focus mode');
+  await phaseNotifications.requestPermission();
   await applyAction('start', startedAt);
   await render(
     <RuntimeContext value={runtime}>
@@ -32,7 +32,7 @@ async function launchWithRun(startedAt) {
     </RuntimeContext>,
   );
   await waitFor(() => expect(phaseNotifications.scheduled).toHaveLength(2));
-  return { runtime, phaseNotifications, applyAction };
+  return { runtime, phaseNotifications, applyAction, queryClient };
 }
 
 it('schedules a notification for the end of each phase', async () => {
@@ -52,6 +52,34 @@ it('cancels the notifications when the run is paused', async () => {
   await applyAction('pause', Date.now());
 
   await waitFor(() => expect(phaseNotifications.scheduled).toEqual([]));
+});
+
+describe('when the progress is erased during a run', () => {
+  async function eraseProgress({ runtime, queryClient }) {
+    await runtime.accountStore.getState().eraseLocalProgress();
+    await act(() => invalidateLocalQueries(queryClient));
+  }
+
+  it('cancels the notifications', async () => {
+    const app = await launchWithRun(Date.now());
+
+    await eraseProgress(app);
+
+    await waitFor(() => expect(app.phaseNotifications.scheduled).toEqual([]));
+  });
+
+  it.each([
+    ['stops the focus music', 'focusMusic', false],
+    ['leaves a song playing', 'song', true],
+  ])('%s', async (_name, kind, expected) => {
+    const app = await launchWithRun(Date.now());
+    app.runtime.playbackStore.getState().playTrack({ kind, mediaUrl: '/media/track.mp3' });
+
+    await eraseProgress(app);
+
+    await waitFor(() => expect(app.phaseNotifications.scheduled).toEqual([]));
+    expect(app.runtime.services.audioPlayer.isPlaying).toBe(expected);
+  });
 });
 
 it('logs a run that ended while the app was closed', async () => {

@@ -6,6 +6,7 @@ import { playResultHaptic } from '@/utils/haptics';
 import { MINUTE_MS } from '@/utils/time';
 import { useNow } from '@/utils/useNow';
 
+import { stopFocusMusic } from './focusMusic';
 import {
   type FocusRun,
   getElapsedMs,
@@ -48,16 +49,19 @@ function PhaseNotificationScheduler({ run }: { run: FocusRun | null }): null {
         ? []
         : { phase, endsAt, title: t(`focus.${phase}EndTitle`), body: t(`focus.${phase}EndBody`) },
     );
-    phaseNotifications
-      .replaceScheduled(notifications, t('focus.title'))
-      .catch(showNotificationError);
+    phaseNotifications.replaceScheduled(notifications).catch(showNotificationError);
   }, [focusEnd, breakEnd, permission, phaseNotifications, t]);
   return null;
 }
 
 /** Follows the focus run for the life of the app, whichever screen is open. */
 export function FocusUpdater(): ReactElement | null {
+  const runtime = useRuntime();
   const { data: run } = useFocusRun();
+  // Erasing the progress deletes the run without a `FocusAction`.
+  useEffect(() => {
+    if (run === null) stopFocusMusic(runtime);
+  }, [run, runtime]);
   if (run === undefined) return null;
   const isRunning = run && run.resumedAt !== null && !isRunClosed(run);
   return (

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
 import { i18n } from '@/i18n/i18n';
@@ -39,11 +38,10 @@ export function useFocusAction(): (action: FocusAction) => void {
 
 /** Starts a run at once. The permission prompt, if the system shows one, does not delay it. */
 export function useStartFocusRun(): () => void {
-  const { t } = useTranslation();
   const { phaseNotifications } = useRuntime().services;
   const performAction = useFocusAction();
   const { mutate: requestPermission } = useMutation({
-    mutationFn: () => phaseNotifications.requestPermission(t('focus.title')),
+    mutationFn: () => phaseNotifications.requestPermission(),
     onError: showNotificationError,
   });
   return () => {

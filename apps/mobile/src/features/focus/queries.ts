@@ -4,7 +4,7 @@ import { focusTracks } from '@/database/schema/content';
 import { LOCAL_QUERY_KEY } from '@/runtime/queryClient';
 import { useRuntime } from '@/runtime/RuntimeContext';
 import { useLocalQuery } from '@/runtime/useLocalQuery';
-import type { PhaseNotificationPermission } from '@/services/mediaServices';
+import type { PhaseNotificationPermission } from '@/services/types';
 
 import type { FocusTrack } from './focusMusic';
 import type { FocusRun } from './focusRun';

@@ -5,8 +5,7 @@ import { omit } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand';
 
 import { resolveMediaUrl } from '@/api/client';
-import type { CachedFile } from '@/services/mediaServices';
-import type { Services } from '@/services/types';
+import type { CachedFile, Services } from '@/services/types';
 
 interface PendingDownload {
   progress: number;

@@ -2,8 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { resolveMediaUrl } from '@/api/client';
-import type { AudioSource, AudioStatus } from '@/services/mediaServices';
-import type { Services } from '@/services/types';
+import type { AudioSource, AudioStatus, Services } from '@/services/types';
 
 import { type DownloadStore, findCachedFile } from './downloadStore';
 

@@ -26,8 +26,3 @@ export interface WidgetContent {
   /** The deep link that a tap opens. */
   url: string;
 }
-
-export interface HomeWidget {
-  /** Redraws the widget, and keeps what it needs to redraw itself on later days. */
-  update(source: WidgetSource): Promise<void>;
-}
