@@ -16,7 +16,6 @@ import { GameScreen } from '@/features/games/GameScreen';
 import { GamesScreen } from '@/features/games/GamesScreen';
 import { MockExamsScreen } from '@/features/mock-exams/MockExamsScreen';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
-import { ReminderTapHandler } from '@/features/reminder/ReminderTapHandler';
 import { ReviewScreen } from '@/features/review/ReviewScreen';
 import { SourcesScreen } from '@/features/settings/SourcesScreen';
 import { usePreferences } from '@/features/settings/useSettings';
@@ -24,6 +23,7 @@ import { SongListScreen } from '@/features/songs/SongListScreen';
 import { SongPlayerScreen } from '@/features/songs/SongPlayerScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { NotificationTapHandler } from './NotificationTapHandler';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -66,7 +66,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
-      {isOnboardingComplete && <ReminderTapHandler />}
+      {isOnboardingComplete && <NotificationTapHandler />}
     </NavigationContainer>
   );
 }
