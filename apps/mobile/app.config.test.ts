@@ -93,6 +93,25 @@ describe('the generated Android project', () => {
     expect(manifest).toContain(`<data android:scheme="${scheme}"/>`);
   });
 
+  it.each(['USE_BIOMETRIC', 'USE_FINGERPRINT'])('removes %s of androidx.biometric', (name) => {
+    expect(manifest).toContain(`android:name="android.permission.${name}" tools:node="remove"`);
+  });
+
+  it.each(['fullBackupContent', 'dataExtractionRules'])(
+    'keeps the database and the token out of %s',
+    (attribute) => {
+      const [, name] = new RegExp(`android:${attribute}="@xml/(\\w+)"`).exec(manifest);
+      const path = join(packages['expo-secure-store'], `android/src/main/res/xml/${name}.xml`);
+
+      expect(new Set(readFileSync(path, 'utf8').match(/<(include|exclude) [^>]*>/g))).toEqual(
+        new Set([
+          '<include domain="sharedpref" path="."/>',
+          '<exclude domain="sharedpref" path="SecureStore"/>',
+        ]),
+      );
+    },
+  );
+
   it('requests no unneeded permission', () => {
     expect(permissions.filter((name) => !ALLOWED_PERMISSIONS.includes(name))).toEqual([]);
   });

@@ -32,7 +32,10 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -44,6 +47,7 @@ const config: ExpoConfig = {
     // No options: setting one to false would remove expo-audio's iOS background mode.
     'expo-video',
     'expo-font',
+    // Its backup rules also keep the database and the token out of Android's backups.
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],
