@@ -134,8 +134,9 @@ export async function createAccountStore({
 
       async signOut() {
         const { session } = get();
-        await setSession(null);
+        // Revoked first, so that a token that the token store fails to delete is unusable.
         if (session) void revokeToken(api, session.token);
+        await setSession(null);
       },
 
       async renewSession(session) {

@@ -27,7 +27,12 @@ function useLocalChangeUpload(isEnabled: boolean): void {
   const queryClient = useQueryClient();
   useEffect(() => {
     if (!isEnabled) return;
-    const upload = throttle(() => void uploadPendingRecords(runtime), UPLOAD_THROTTLE_MS);
+    // After a failed read, the sync itself reports the failure and retries.
+    const { requestSync } = runtime.syncScheduler.getState();
+    const upload = throttle(
+      () => void uploadPendingRecords(runtime).catch(requestSync),
+      UPLOAD_THROTTLE_MS,
+    );
     const timer = setInterval(upload, MINUTE_MS);
     const unsubscribe = queryClient.getMutationCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') upload();

@@ -1,6 +1,7 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { showSaveError } from '@/components/Toast';
 import { useAccount } from '@/features/account/useAccount';
 import { CONTENT_DOWNLOAD_KEY } from '@/features/content/useContentDownload';
 import { useRuntime } from '@/runtime/RuntimeContext';
@@ -26,7 +27,7 @@ export function useServerEvents(isEnabled: boolean): void {
     return subscribeToServerEvents(services.apiUrl, session?.token ?? null, {
       onRecordsChanged: syncScheduler.getState().requestSync,
       onContentChanged: () => void refreshContent(queryClient),
-      onUnauthorized: () => void (session && expireSession(session)),
+      onUnauthorized: () => void (session && expireSession(session).catch(showSaveError)),
     });
   }, [isEnabled, services, session, expireSession, syncScheduler, queryClient]);
 }
