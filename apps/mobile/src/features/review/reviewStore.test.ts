@@ -129,3 +129,16 @@ it('stores nothing and keeps the card when a write fails midway', async () => {
   expect(await selectAll(reviewLogs)).toEqual([]);
   expect(getCurrentCard().id).toBe('card-0');
 });
+
+it('keeps the earlier ratings when the disk is full', async () => {
+  await rateCard('easy');
+  await runtime.database.write(async (tx) => {
+    await tx.run(sql`pragma max_page_count = 1`);
+    await tx.run(sql`create trigger fill after insert on review_logs
+      begin insert into stored_values values ('padding', zeroblob(1000000)); end`);
+  });
+
+  await expect(rateCard('easy')).rejects.toThrow();
+
+  expect(await selectAll(reviewLogs)).toMatchObject([{ cardId: 'card-0' }]);
+});
