@@ -18,6 +18,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  // After a reload, the browser may still hold the previous page's lock on the SQLite file.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: APP_URL,

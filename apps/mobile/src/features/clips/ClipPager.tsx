@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math';
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, type NativeScrollEvent } from 'react-native';
 
 import { useLocalMutation } from '@/runtime/useLocalQuery';
 
@@ -28,8 +28,10 @@ export function ClipPager({ feed, pageSize, playback }: ClipPagerProps): ReactEl
   const activeIndex = Math.min(scrolledIndex, clips.length - 1);
   const { mutate: saveLastClipId } = useLocalMutation(storedLastClipId.save);
 
-  function handleScroll(offset: number): void {
-    const position = offset / pageSize.height;
+  function handleScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    // A list that is closed during a swipe reports one last event, with no size and offset 0.
+    if (layoutMeasurement.height === 0) return;
+    const position = contentOffset.y / pageSize.height;
     if (Math.abs(position - activeIndex) < ACTIVATION_RATIO) return;
     const index = clamp(Math.round(position), 0, clips.length - 1);
     setScrolledIndex(index);
@@ -53,7 +55,7 @@ export function ClipPager({ feed, pageSize, playback }: ClipPagerProps): ReactEl
         offset: pageSize.height * index,
       })}
       scrollEventThrottle={16}
-      onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+      onScroll={(event) => handleScroll(event.nativeEvent)}
       renderItem={({ item: clip, index }) => {
         const backgroundStage = index === activeIndex + 1 ? 'preloading' : 'inactive';
         return (
