@@ -38,8 +38,8 @@ test('a month with missed days, a second device and a passing exam date', async 
   const subject = randomUUID();
   await page.clock.setSystemTime(getDayStart(0));
   await app.install();
-  await signIn(app, subject);
   await setProfile(app, { theme: 'auto', newPerDay: 1, examDate: getDate(EXAM_DAY) });
+  await signIn(app, subject);
 
   for (let day = 0; day < DAY_COUNT; day += 1) {
     if (MISSED_DAYS.includes(day)) continue;
