@@ -20,6 +20,7 @@ def check_rate_limit(value: str) -> str:
 
 
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_commas)]
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
 RateLimit = Annotated[str, AfterValidator(check_rate_limit)]
 
 
@@ -38,7 +39,7 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     celery_broker_url: str | None = Field(default=None, repr=False)
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: LogLevel = "INFO"
 
 
 class ApiSettings(Settings):

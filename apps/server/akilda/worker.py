@@ -3,6 +3,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from celery import Celery
+from celery.schedules import crontab
+from sqlalchemy import text
 
 from akilda.accounts.tasks import register_account_tasks
 from akilda.database import Database, build_engine_url
@@ -20,7 +22,12 @@ def create_celery(settings: Settings, database: Database) -> Celery:
     celery = Celery(
         "akilda", broker=settings.celery_broker_url or f"sqla+{database_url}", set_as_current=False
     )
-    celery.conf.update(task_ignore_result=True, worker_enable_remote_control=False)
+    celery.conf.update(
+        task_ignore_result=True, worker_enable_remote_control=False, worker_prefetch_multiplier=1
+    )
+    if settings.celery_broker_url is None:
+        # The broker has its own engine, whose connections also go stale when PostgreSQL restarts.
+        celery.conf.broker_transport_options = {"pool_pre_ping": True}
     register_account_tasks(celery, database)
     return celery
 
@@ -30,7 +37,19 @@ def create_worker_celery(settings: WorkerSettings, database: Database, mailer: M
     celery = create_celery(settings, database)
     register_editor_tasks(celery, database, mailer, settings.admin_url)
     register_import_tasks(celery, database)
+    if settings.celery_broker_url is None:
+        register_broker_tasks(celery, database)
     return celery
+
+
+def register_broker_tasks(celery: Celery, database: Database) -> None:
+    @celery.task(name="broker.purge", shared=False)
+    def run_purge() -> None:
+        """The database broker only hides a delivered message, and scans all of them to poll."""
+        with database.begin() as session:
+            session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+    celery.add_periodic_task(crontab(minute=15), run_purge.s())
 
 
 def run_worker(celery: Celery, settings: Settings) -> None:
@@ -40,6 +59,7 @@ def run_worker(celery: Celery, settings: Settings) -> None:
     with TemporaryDirectory() as directory:
         celery.worker_main(
             [
+                "--quiet",
                 "worker",
                 "--beat",
                 "--concurrency=2",

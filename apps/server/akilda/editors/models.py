@@ -21,6 +21,9 @@ class EditorRow(Base):
     # Of the latest invitation or password reset link. A new link replaces the previous one.
     password_token_hash: Mapped[str | None] = mapped_column(unique=True)
     password_token_expires_at: Mapped[datetime | None]
+    # When to mail a requested link. It is NULL once the link is sent.
+    password_link_due_at: Mapped[datetime | None]
+    password_link_attempt_count: Mapped[int] = mapped_column(server_default="0")
 
     @property
     def has_password(self) -> bool:

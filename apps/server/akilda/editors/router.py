@@ -15,7 +15,7 @@ from akilda.editors.schemas import (
     PasswordChange,
     PasswordResetRequest,
 )
-from akilda.editors.tasks import enqueue_password_link
+from akilda.editors.tasks import request_password_link
 
 COOKIE_PATH = "/admin"
 PASSWORD_RESET_RATE_LIMIT = "5/hour"  # noqa: S105 - a rate, not a password
@@ -48,11 +48,11 @@ def sign_in(
 
 @public_router.post("/password-resets", status_code=HTTPStatus.NO_CONTENT)
 def request_password_reset(
-    body: PasswordResetRequest, celery: CeleryDep, limiter: RateLimiterDep
+    body: PasswordResetRequest, database: DatabaseDep, celery: CeleryDep, limiter: RateLimiterDep
 ) -> None:
     """Mail a link, or an invitation again. The response is the same for an unknown address."""
     limiter.count_request(PASSWORD_RESET_RATE_LIMIT, "password-reset", body.email)
-    enqueue_password_link(celery, body.email)
+    request_password_link(database, celery, body.email)
 
 
 @public_router.put("/password", status_code=HTTPStatus.NO_CONTENT)

@@ -10,7 +10,7 @@ from akilda.editor_errors import EditorError, FieldError, InvalidFieldsError, Re
 from akilda.editors.authentication import delete_editor_sessions, password_hasher
 from akilda.editors.models import EditorRow
 from akilda.editors.schemas import Editor, Invitation, NewEditor
-from akilda.editors.tasks import enqueue_password_link
+from akilda.editors.tasks import request_password_link
 
 
 def list_editors(database: Database) -> list[Editor]:
@@ -40,7 +40,7 @@ def create_editor(database: Database, editor: NewEditor) -> Editor:
 def invite_editor(database: Database, celery: Celery, invitation: Invitation) -> Editor:
     with database.begin() as session:
         editor = insert_editor(session, invitation, password_hash=None)
-    enqueue_password_link(celery, editor.email)
+    request_password_link(database, celery, editor.email)
     return editor
 
 
@@ -55,6 +55,6 @@ def set_editor_active(
             raise RecordNotFoundError
         row.is_active = is_active
         if not is_active:
-            row.password_token_hash = None
+            row.password_token_hash = row.password_link_due_at = None
             delete_editor_sessions(session, editor_id)
         return Editor.model_validate(row)

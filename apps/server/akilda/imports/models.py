@@ -25,6 +25,8 @@ class ImportJobRow(Base):
     # The content revision that the preview describes.
     content_revision: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # Every progress report renews it, so an old value means that no worker runs the job.
+    updated_at: Mapped[datetime] = mapped_column(server_default=func.now(), onupdate=func.now())
 
 
 class ImportBatchRow(Base):

@@ -10,7 +10,7 @@ from akilda.editor_errors import REQUIRED_MESSAGE, ConflictError, RecordNotFound
 from akilda.imports.models import ImportJobRow
 from akilda.imports.schemas import ImportJob, ImportOptions
 from akilda.imports.table import reject_field
-from akilda.imports.tasks import APPLY_TASK_NAME, PREVIEW_TASK_NAME
+from akilda.imports.tasks import APPLY_TASK_NAME, PREVIEW_TASK_NAME, fail_stalled_job
 
 
 def start_import(
@@ -35,6 +35,7 @@ def load_job(session: Session, job_id: UUID, *, for_update: bool = False) -> Imp
 
 def get_import(database: Database, job_id: UUID) -> ImportJob:
     with database.begin() as session:
+        fail_stalled_job(session, job_id)
         return ImportJob.model_validate(load_job(session, job_id))
 
 

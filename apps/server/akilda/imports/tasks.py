@@ -17,7 +17,7 @@ from akilda.database import Database
 from akilda.editor_errors import ConflictError, EditorError
 from akilda.imports.models import ImportBatchRow, ImportJobRow
 from akilda.imports.preview import build_preview
-from akilda.imports.schemas import ImportOptions, ImportPreview
+from akilda.imports.schemas import ImportOptions, ImportPreview, ImportStatus
 from akilda.server_state import get_server_state, lock_server_state
 
 logger = logging.getLogger(__name__)
@@ -26,11 +26,32 @@ PREVIEW_TASK_NAME = "imports.preview"
 APPLY_TASK_NAME = "imports.apply"
 JOB_RETENTION = timedelta(days=1)
 PROGRESS_INTERVAL_SECONDS = 0.5
+STALL_TIMEOUT = timedelta(minutes=5)
+STALL_MESSAGE = "Sunucu bu dosyayı işlemeyi tamamlayamadı. Dosyayı yeniden denetleyin."
 
 
 def update_job(database: Database, job_id: UUID, **values: object) -> None:
     with database.begin() as session:
         session.execute(update(ImportJobRow).filter_by(id=job_id).values(values))
+
+
+def fail_stalled_job(session: Session, job_id: UUID) -> None:
+    """Fail a job that reported nothing for `STALL_TIMEOUT`. The broker does not redeliver."""
+    session.execute(
+        update(ImportJobRow)
+        .filter_by(id=job_id)
+        .where(ImportJobRow.status.in_(["reading", "applying"]))
+        .where(ImportJobRow.updated_at < func.now() - STALL_TIMEOUT)
+        .values(status="failed", failure_message=STALL_MESSAGE)
+    )
+
+
+def finish_job(session: Session, job: ImportJobRow, status: ImportStatus) -> None:
+    """Set `status`, or raise if the editor has meanwhile been told that the job failed."""
+    session.refresh(job, ["status"], with_for_update={"key_share": True})
+    if job.status == "failed":
+        raise ConflictError(STALL_MESSAGE)
+    job.status = status
 
 
 @contextmanager
@@ -62,7 +83,7 @@ def preview_job(database: Database, job_id: UUID) -> None:
         content_revision = get_server_state(session).content_revision
         preview = build_preview(session, job, report_progress)
         job.preview, job.content_revision = preview.model_dump(), content_revision
-        job.status = "failed" if preview.error_count else "ready"
+        finish_job(session, job, "failed" if preview.error_count else "ready")
 
 
 def apply_job(database: Database, job_id: UUID, editor_id: UUID) -> None:
@@ -79,7 +100,7 @@ def apply_job(database: Database, job_id: UUID, editor_id: UUID) -> None:
             states = session.get_one(ImportBatchRow, batch_id).states
             save_content(session, [ContentState(**state) for state in states], editor_id)
             report_progress((index + 1) / len(batch_ids))
-        job.status = "applied"
+        finish_job(session, job, "applied")
 
 
 def check_preview_is_current(session: Session, job: ImportJobRow) -> None:

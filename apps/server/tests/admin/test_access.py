@@ -14,7 +14,7 @@ from akilda.app import create_app
 from akilda.editors.dependencies import CSRF_HEADER, SESSION_COOKIE
 from akilda.editors.mail import SmtpMailer
 from akilda.editors.models import EditorRow, EditorSessionRow
-from akilda.editors.tasks import send_password_link
+from akilda.editors.tasks import send_due_links
 from akilda.settings import ApiSettings, ProductionWorkerSettings
 from dev.app import create_fake_services
 from dev.editors import EDITOR_EMAIL, EDITOR_PASSWORD
@@ -196,7 +196,8 @@ def test_command_creates_an_editor_with_an_argon2_hash(database, database_url):
         assert session.scalars(select(EditorRow.password_hash)).one().startswith("$argon2id$")
 
 
-def test_smtp_mailer_delivers_the_link(admin, database, database_url):
+def test_smtp_mailer_delivers_the_link(admin, client, database, database_url):
+    client.post(f"{API}/password-resets", json={"email": EDITOR_EMAIL}).raise_for_status()
     envelopes = []
 
     class Handler:
@@ -218,7 +219,7 @@ def test_smtp_mailer_delivers_the_link(admin, database, database_url):
     controller = Controller(Handler(), hostname="127.0.0.1", port=port, ready_timeout=60)
     controller.start()
     try:
-        send_password_link(database, SmtpMailer(settings), settings.admin_url, EDITOR_EMAIL)
+        send_due_links(database, SmtpMailer(settings), settings.admin_url)
     finally:
         controller.stop()
     message = message_from_bytes(envelopes[0].content, policy=policy.default)
