@@ -19,7 +19,7 @@ interface DataByKind {
 }
 
 export type RecordKind = keyof DataByKind;
-export type RecordData<Kind extends RecordKind> = DataByKind[Kind];
+type RecordData<Kind extends RecordKind> = DataByKind[Kind];
 export type ContentRecord<Kind extends RecordKind> = Omit<Schemas['EditableRecord'], 'data'> & {
   data: RecordData<Kind>;
 };

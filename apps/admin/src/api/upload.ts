@@ -6,7 +6,7 @@ import type { Schemas } from './types';
 
 const MEGABYTE = 1024 * 1024;
 
-export type UploadPath = `/api/uploads/${'image' | 'audio' | 'video'}` | '/api/imports';
+type UploadPath = `/api/uploads/${'image' | 'audio' | 'video'}` | '/api/imports';
 
 export function getMaxMegabytes(path: UploadPath): number {
   const { schema } = paths[path].post.requestBody.content['multipart/form-data'];

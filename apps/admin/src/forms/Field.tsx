@@ -12,7 +12,7 @@ export interface FieldProps {
   isLabelHidden?: boolean;
 }
 
-export interface InputProps {
+interface InputProps {
   id: string;
   'aria-label': string;
   'aria-invalid': boolean;

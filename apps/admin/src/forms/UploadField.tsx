@@ -1,11 +1,11 @@
 import { UploadOutlined } from '@ant-design/icons';
 import { useMutation } from '@tanstack/react-query';
-import { Button, Flex, Progress, Upload } from 'antd';
+import { Button, Flex, Upload } from 'antd';
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@admin/api/types';
 import { getMaxMegabytes, uploadFile } from '@admin/api/upload';
-import { formatPercent } from '@admin/utils/format';
+import { ProgressBar } from '@admin/components/ProgressBar';
 
 import { Field } from './Field';
 import { useField, useForm } from './formState';
@@ -69,14 +69,7 @@ export function UploadField({
             </Upload>
             {url && isOptional && <Button onClick={() => setUrl(null)}>Çıkar</Button>}
           </Flex>
-          {isPending && (
-            <Progress
-              aria-label="Yükleniyor"
-              percent={percent}
-              status="active"
-              format={formatPercent}
-            />
-          )}
+          {isPending && <ProgressBar label="Yükleniyor" percent={percent} />}
         </Flex>
       )}
     </Field>

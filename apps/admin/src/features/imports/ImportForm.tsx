@@ -1,15 +1,15 @@
 import { DownloadOutlined, InboxOutlined } from '@ant-design/icons';
-import { Button, Flex, Progress, Segmented, Upload } from 'antd';
+import { Button, Flex, Segmented, Upload } from 'antd';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { BASE_URL } from '@admin/api/client';
 import type { ImportOptions, Schemas } from '@admin/api/types';
 import { getMaxMegabytes, uploadFile } from '@admin/api/upload';
+import { ProgressBar } from '@admin/components/ProgressBar';
 import { DeckSelect } from '@admin/components/Selects';
 import { ApiForm } from '@admin/forms/ApiForm';
 import { useFormState } from '@admin/forms/formState';
 import { buildOptions, NumberField, SelectField } from '@admin/forms/inputs';
-import { formatPercent } from '@admin/utils/format';
 
 const KINDS = {
   placementRows: {
@@ -103,14 +103,7 @@ export function ImportForm({
                 En çok {getMaxMegabytes('/api/imports')} MB ve 100.000 satır
               </p>
             </Upload.Dragger>
-            {percent !== undefined && (
-              <Progress
-                aria-label="Yükleniyor"
-                percent={percent}
-                status="active"
-                format={formatPercent}
-              />
-            )}
+            {percent !== undefined && <ProgressBar label="Yükleniyor" percent={percent} />}
           </Flex>
           <div>
             <Flex justify="space-between" align="start" gap={12} className="form-alert">

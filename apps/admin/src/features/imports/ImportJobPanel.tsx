@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { Alert, Button, Flex, Progress } from 'antd';
+import { Alert, Button, Flex } from 'antd';
 import { type ReactElement, useEffect, useRef } from 'react';
 
 import { api, getData } from '@admin/api/client';
 import type { Schemas } from '@admin/api/types';
 import { QueryError } from '@admin/components/Message';
+import { ProgressBar } from '@admin/components/ProgressBar';
 import { useAction } from '@admin/components/useAction';
-import { formatPercent } from '@admin/utils/format';
 
 import { ChangeSummary, RowErrors } from './ImportPreview';
 
@@ -56,12 +56,7 @@ export function ImportJobPanel({ startedJob }: { startedJob: Schemas['ImportJob'
       {activity && (
         <div>
           <p className="secondary">{activity}</p>
-          <Progress
-            aria-label={activity}
-            percent={Math.floor(progress * 100)}
-            status="active"
-            format={formatPercent}
-          />
+          <ProgressBar label={activity} percent={Math.floor(progress * 100)} />
         </div>
       )}
       {status === 'ready' && (

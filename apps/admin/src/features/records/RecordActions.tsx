@@ -14,7 +14,7 @@ const CONFIRMATIONS: Record<StatusAction, string> = {
   restore: 'Geri getirildi.',
 };
 
-export const STATUS_TAGS = {
+const STATUS_TAGS = {
   published: { label: 'Yayında', color: 'success' },
   draft: { label: 'Taslak', color: 'warning' },
   removed: { label: 'Kaldırıldı', color: 'error' },
