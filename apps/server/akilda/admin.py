@@ -58,7 +58,8 @@ def create_admin_api() -> FastAPI:
         api.include_router(module.router, dependencies=[Depends(get_current_editor)])
     app.include_router(api)
     # The API also runs where the web app has not been built.
-    app.frontend("/", directory=ADMIN_BUILD_DIRECTORY, fallback="index.html", check_dir=False)
+    if ADMIN_BUILD_DIRECTORY.is_dir():
+        app.frontend("/", directory=ADMIN_BUILD_DIRECTORY, fallback="index.html")
     register_error_handlers(app)
 
     @app.middleware("http")

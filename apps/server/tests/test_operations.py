@@ -100,3 +100,8 @@ def test_dev_app_allows_the_browser_preview():
         "Access-Control-Request-Headers": "authorization",
     }
     assert TestClient(create_dev_app()).options("/sync", headers=headers).status_code == 200
+
+
+def test_admin_without_a_build_is_not_found(monkeypatch, tmp_path):
+    monkeypatch.setattr("akilda.admin.ADMIN_BUILD_DIRECTORY", tmp_path / "missing")
+    assert TestClient(create_api()).get("/admin/").status_code == 404

@@ -13,6 +13,8 @@ from akilda.imports.source_rows import MAX_FILE_SIZE
 from akilda.schemas import ContentId
 from akilda.uploads.dependencies import FileDep, describe_upload
 
+MAX_FILE_NAME_LENGTH = 255
+
 router = APIRouter(tags=["imports"])
 
 
@@ -33,7 +35,9 @@ def start_import(
     celery: CeleryDep,
 ) -> ImportJob:
     """Start a job that reads the file and builds a preview. No content changes yet."""
-    return service.start_import(database, celery, options, file.filename or "", file.file)
+    # PostgreSQL cannot store NUL.
+    file_name = (file.filename or "").replace("\0", "")[:MAX_FILE_NAME_LENGTH]
+    return service.start_import(database, celery, options, file_name, file.file)
 
 
 @router.get("/imports/{job_id}")

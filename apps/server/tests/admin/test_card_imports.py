@@ -95,3 +95,14 @@ def test_edit_after_the_preview_is_not_overwritten(admin, client):
     admin.update_record("cards", "card0", back="hiç")
     admin.apply_job(job)
     assert admin.download_records("cards")["card0"]["back"] == "hiç"
+
+
+def test_file_name_is_stored_without_nul(admin, client):
+    disposition = b'Content-Disposition: form-data; name="file"; filename="a\0.csv"'
+    response = client.post(
+        f"{API}/imports",
+        params=OPTIONS,
+        content=b"--b\r\n" + disposition + b"\r\n\r\ntext\r\n--b--\r\n",
+        headers={"Content-Type": "multipart/form-data; boundary=b"},
+    )
+    assert response.json()["fileName"] == "a.csv"

@@ -1,7 +1,10 @@
+import json
+
 import pytest
 
 from dev.editors import EDITOR_NAME
 from tests.support.admin_client import API, get_field_errors
+from tests.support.content_files import build_card
 
 DECK = {"title": "Yeni", "subjectId": "mathematics", "icon": "scroll", "levels": ["P3"]}
 QUOTE = {"date": "02-29", "text": "Bugün de bir kart."}
@@ -172,3 +175,11 @@ def test_search_treats_wildcards_as_text(admin, search):
 )
 def test_invalid_field_gets_a_turkish_message(admin, overrides, expected):
     assert get_field_errors(admin.post_card(**overrides)) == expected
+
+
+@pytest.mark.parametrize("deck_id", ["a\0", "\ud800", ["multiples"]])
+def test_malformed_deck_id_is_a_field_error(admin, client, deck_id):
+    body = json.dumps({"data": build_card(900, deckId=deck_id)})
+    headers = {"Content-Type": "application/json"}
+    response = client.post(f"{API}/content/cards", content=body, headers=headers)
+    assert list(get_field_errors(response)) == ["deckId"]

@@ -105,17 +105,19 @@ def build_state(
     data: dict[str, Any],
     stored: ContentState | None,
 ) -> ContentState:
-    derived_fields: dict[str, Any] = {"id": stored.id if stored else generate_record_id()}
+    record_id = stored.id if stored else generate_record_id()
     if "sort_index" in SCHEMA_BY_KIND[kind].model_fields and data.get("sortIndex") is None:
-        parent = {"deckId": data.get("deckId")} if kind == "cards" else {}
-        derived_fields["sortIndex"] = get_next_sort_index(session, kind, parent)
-    data = validate_data(kind, data | derived_fields)
+        # Only a validated `deckId` may reach the query.
+        data = validate_data(kind, data | {"id": record_id, "sortIndex": 0})
+        parent = {"deckId": data["deckId"]} if kind == "cards" else {}
+        data["sortIndex"] = get_next_sort_index(session, kind, parent)
+    data = validate_data(kind, data | {"id": record_id})
     check_references(session, data)
     check_media_files(media_directory, data)
     if build_id := ID_BUILDER_BY_KIND.get(kind):
         data["id"] = build_id(data)
         row = session.get(ContentRow, (kind, data["id"]))
-        if row and not row.is_removed and row.id != derived_fields["id"]:
+        if row and not row.is_removed and row.id != record_id:
             raise EditorError(DUPLICATE_MESSAGES[kind])
     is_draft = get_is_draft(session, kind, data, stored)
     return ContentState(kind, data["id"], data, is_draft, bool(stored and stored.is_removed))
