@@ -21,6 +21,9 @@ MAX_INSTANT = datetime(3000, 1, 1, tzinfo=UTC)
 
 def normalize_instant(instant: datetime) -> datetime:
     """Convert to UTC and truncate to milliseconds, the precision of a JavaScript `Date`."""
+    # Stored instants already have this form, and a restore reads tens of thousands of them.
+    if not instant.utcoffset() and instant.microsecond % 1000 == 0:
+        return instant
     return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
 
 
