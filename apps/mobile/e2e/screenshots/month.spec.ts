@@ -24,7 +24,11 @@ async function studyDay(app: AppDriver, day: number) {
   await expect(app.getButton('review.showAnswer')).toBeVisible();
   await app.page.clock.setSystemTime(getDayStart(day) + 6 * 60_000);
   await app.rateCard('again');
-  const [question, wait, summary] = ['review.showAnswer', 'review.reviewNow', 'common.continue'].map((key) => app.getButton(key));
+  const [question, wait, summary] = [
+    'review.showAnswer',
+    'review.reviewNow',
+    'common.continue',
+  ].map((key) => app.getButton(key));
   for (;;) {
     await expect(question.or(wait).or(summary)).toBeVisible();
     if (await summary.isVisible()) return summary.click();
@@ -33,7 +37,11 @@ async function studyDay(app: AppDriver, day: number) {
   }
 }
 
-test('a month with missed days, a second device and a passing exam date', async ({ app, page, browser }) => {
+test('a month with missed days, a second device and a passing exam date', async ({
+  app,
+  page,
+  browser,
+}) => {
   test.setTimeout(1_200_000);
   const subject = randomUUID();
   await page.clock.setSystemTime(getDayStart(0));
@@ -45,7 +53,8 @@ test('a month with missed days, a second device and a passing exam date', async 
     if (MISSED_DAYS.includes(day)) continue;
     await page.clock.setSystemTime(getDayStart(day));
     await app.restart();
-    if ([11, EXAM_DAY - 1, EXAM_DAY, EXAM_DAY + 1].includes(day)) await captureScreen(app, `month-day-${day}`);
+    if ([11, EXAM_DAY - 1, EXAM_DAY, EXAM_DAY + 1].includes(day))
+      await captureScreen(app, `month-day-${day}`);
     await studyDay(app, day);
   }
   await waitUntilSynced(app);
@@ -55,6 +64,8 @@ test('a month with missed days, a second device and a passing exam date', async 
   const second = await installSecondApp(browser, 'tr');
   await signIn(second, subject);
   await second.openTab('Home');
-  await expect(second.page.getByLabel(second.t('streak.label', { count: 12 })).first()).toBeVisible();
+  await expect(
+    second.page.getByLabel(second.t('streak.label', { count: 12 })).first(),
+  ).toBeVisible();
   expect(await second.executeSql(STATES_SQL)).toEqual(await app.executeSql(STATES_SQL));
 });

@@ -24,7 +24,9 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('the database of release %s', (fi
     directory = mkdtempSync(join(tmpdir(), 'akilda-'));
     const path = join(directory, fileName);
     copyFileSync(join(RELEASES_DIRECTORY, fileName), path);
-    runtime = await createRuntime(createTestServices({ openSqlite: async () => openNodeSqlite(path) }));
+    runtime = await createRuntime(
+      createTestServices({ openSqlite: async () => openNodeSqlite(path) }),
+    );
   });
 
   afterAll(() => rmSync(directory, { recursive: true }));
@@ -39,9 +41,15 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('the database of release %s', (fi
   it('keeps the cards and their schedules', async () => {
     const { profile } = runtime.settingsStore.getState();
 
-    const overview = await runtime.database.read((db) => loadStudyOverview(db, profile, parseTime('2027-01-11 12:00')));
+    const overview = await runtime.database.read((db) =>
+      loadStudyOverview(db, profile, parseTime('2027-01-11 12:00')),
+    );
 
-    expect(overview).toMatchObject({ decks: [{ cardCount: 3, seenCount: 2 }], learningCount: 1, reviewCount: 1 });
+    expect(overview).toMatchObject({
+      decks: [{ cardCount: 3, seenCount: 2 }],
+      learningCount: 1,
+      reviewCount: 1,
+    });
   });
 
   it("keeps the candidate's records and their owner", async () => {
