@@ -2,15 +2,15 @@ import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { createTestServices } from '@testing/createTestRuntime';
-import { openNodeSqlite } from '@testing/nodeSqlite';
-import { parseTime } from '@testing/progress';
 
 import { storedOwner } from '@/features/account/ownership';
 import { loadMockExams } from '@/features/mock-exams/mockExams';
 import { loadStudyOverview } from '@/features/scheduling/studyOverview';
 import { loadDailyStudySeconds } from '@/features/study-time/studySessions';
 import { createRuntime } from '@/runtime/createRuntime';
+import { createTestServices } from '@testing/createTestRuntime';
+import { openNodeSqlite } from '@testing/nodeSqlite';
+import { parseTime } from '@testing/progress';
 
 import { reviewLogs, userBadges } from './schema/progress';
 
