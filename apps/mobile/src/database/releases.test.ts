@@ -2,7 +2,6 @@ import { copyFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-
 import { storedOwner } from '@/features/account/ownership';
 import { loadMockExams } from '@/features/mock-exams/mockExams';
 import { loadStudyOverview } from '@/features/scheduling/studyOverview';
