@@ -14,15 +14,7 @@ class ContentRow(Base):
     """One content record of any kind. A row is never deleted, so its removal reaches phones."""
 
     __tablename__ = "content_records"
-    __table_args__ = (
-        Index("ix_content_records_deck_id", text("(data ->> 'deckId')")),
-        Index(
-            "ix_content_records_search_text",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
-    )
+    __table_args__ = (Index("ix_content_records_deck_id", text("(data ->> 'deckId')")),)
 
     kind: Mapped[ContentKind] = mapped_column(Text, primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)

@@ -9,7 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute(
         "CREATE FUNCTION fold_search_text(value text) RETURNS text IMMUTABLE PARALLEL SAFE "
         "RETURN lower(translate(value, 'ÂâÇçĞğIıİÎîÖöŞşÛûÜü', 'aaccggiiiiioossuuuu'))"
@@ -70,14 +69,6 @@ def upgrade() -> None:
         "content_records",
         [sa.literal_column("(data ->> 'deckId')")],
         unique=False,
-    )
-    op.create_index(
-        "ix_content_records_search_text",
-        "content_records",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "server_state",

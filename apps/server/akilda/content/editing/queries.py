@@ -54,7 +54,9 @@ def match_records(
 def match_word(kind: ContentKind, word: str) -> ColumnElement[bool]:
     escaped_word = word.replace("\\", r"\\").replace("%", r"\%").replace("_", r"\_")
     # Either apostrophe matches any character, because keyboards lack the typographic one.
-    pattern = func.fold_search_text("%" + re.sub("['’]", "_", escaped_word) + "%")
+    folded_pattern = func.fold_search_text("%" + re.sub("['’]", "_", escaped_word) + "%")
+    # As a subquery it is folded once. A prepared statement would fold it again for every row.
+    pattern = select(folded_pattern).scalar_subquery()
     if kind == "cards":
         return ContentRow.search_text.like(pattern)
     text = func.concat_ws(" ", *(ContentRow.data[name].astext for name in SEARCH_FIELDS))
