@@ -142,3 +142,15 @@ it('keeps the earlier ratings when the disk is full', async () => {
 
   expect(await selectAll(reviewLogs)).toMatchObject([{ cardId: 'card-0' }]);
 });
+
+it('stays finished when it is closed while a rating is being saved', async () => {
+  const saving = rateCard('easy');
+  store.getState().finishReview();
+
+  await saving;
+
+  expect(store.getState()).toMatchObject({
+    step: { kind: 'finished' },
+    answers: [{ cardId: 'card-0' }],
+  });
+});

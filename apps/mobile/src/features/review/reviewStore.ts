@@ -119,17 +119,17 @@ export function createReviewStore(
       const nextQueue = answer.isCorrect
         ? removeCard(queue, cardId)
         : requeueCard(queue, { cardId, due: now + LEARNING_STEP_MS });
-      set(
-        await runWrite(async (tx) => {
-          await saveRating(tx, { id: logId, cardId, rating, elapsedMs, deviceId }, now);
-          const sessionId = await recorder.recordAnswer(tx, now, answer.isCorrect);
-          return {
-            ...(await loadNextStep(tx, nextQueue)),
-            answers: [...answers, answer],
-            undoEntry: { logId, sessionId, answer, queue },
-          };
-        }),
-      );
+      const saved = await runWrite(async (tx) => {
+        await saveRating(tx, { id: logId, cardId, rating, elapsedMs, deviceId }, now);
+        const sessionId = await recorder.recordAnswer(tx, now, answer.isCorrect);
+        return {
+          ...(await loadNextStep(tx, nextQueue)),
+          answers: [...answers, answer],
+          undoEntry: { logId, sessionId, answer, queue },
+        };
+      });
+      // The review may have been closed during the write.
+      set(get().step.kind === 'finished' ? { ...saved, step: get().step } : saved);
     },
 
     async undoRating() {
