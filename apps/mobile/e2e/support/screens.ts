@@ -27,6 +27,12 @@ export async function findSeriousViolations(page: Page) {
  * The theme must be `auto`, which `installWithAutoTheme` sets.
  */
 export async function captureScreen(app: AppDriver, name: string) {
+  await app.page.waitForTimeout(ANIMATION_MS);
+  const spinners = app.page.getByRole('progressbar', {
+    name: app.t('common.loading'),
+    exact: true,
+  });
+  await expect(spinners).toHaveCount(0);
   for (const colorScheme of THEMES) {
     await app.page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
