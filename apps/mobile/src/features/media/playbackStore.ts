@@ -99,7 +99,9 @@ export function createPlaybackStore(
         else if (track && status === 'paused') startPlayback();
       },
       pause() {
-        if (!isPlaybackActive(get())) return;
+        const { track, status } = get();
+        if (!track || status === 'failed') return;
+        // Also when `paused`: a stream that is still starting may have reported that state.
         audioPlayer.pause();
         set({ status: 'paused' });
       },
